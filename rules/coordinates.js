@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+/** Rounds degrees. The default of 3 decimals is about 100 m; 2 decimals is about 1 km. */
+export function roundCoordinate(degrees, decimalCount = 3) {
+  return Number(degrees.toFixed(decimalCount));
+}
