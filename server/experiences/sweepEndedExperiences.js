@@ -1,0 +1,40 @@
+import { runTransaction } from '../db/runTransaction.js';
+import { lockAccounts, releaseHolds } from '../ledger/payments.js';
+import { closePost, recordPostActivity } from '../posts/postRecords.js';
+import { listBookingPayments } from './cancellations.js';
+
+const MAX_EXPERIENCES_PER_SWEEP = 5000;
+
+/** Returns false when no ended experience is left. */
+async function closeNextEndedExperience(context) {
+  const experience = await context
+    .db('posts')
+    .whereNull('closedAt')
+    .where('endsAt', '<=', context.clock.now())
+    .orderBy('endsAt')
+    .forNoKeyUpdate()
+    .skipLocked()
+    .first();
+  if (!experience) return false;
+
+  const userIds = [experience.authorId];
+  const payments = await listBookingPayments(context, { postId: experience.id });
+  // A correction locks the account before the hold, so this must too.
+  await lockAccounts(context, userIds);
+  await releaseHolds(context, {
+    userId: experience.authorId,
+    paymentIds: payments.map((payment) => payment.id),
+  });
+  await closePost(context, experience, { status: 'past' });
+  if (experience.bookedCount > 0) {
+    await recordPostActivity(context, experience, { type: 'experience_ended', userIds });
+  }
+  return true;
+}
+
+/** Marks ended experiences as past, and makes their hosts' held hours spendable. */
+export async function sweepEndedExperiences(context) {
+  for (let count = 0; count < MAX_EXPERIENCES_PER_SWEEP; count += 1) {
+    if (!(await runTransaction(context, closeNextEndedExperience))) return;
+  }
+}

@@ -1,0 +1,3 @@
+import { getHome } from './getHome.js';
+
+export const homeRoutes = [{ method: 'get', path: '/home', operation: getHome }];

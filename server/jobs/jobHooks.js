@@ -1,0 +1,38 @@
+import { JOB_ACTIONS, STANDING_APPLICATION_STATES } from '@manita/rules/jobActions.js';
+import { recordPostActivity } from '../posts/postRecords.js';
+import { cancelJob, withdrawFromJob } from './applications.js';
+import { applyJobAction } from './applyJobAction.js';
+import { requireNoOverdueJob } from './guards.js';
+
+export const jobHooks = {
+  async onCreated(context, job) {
+    await requireNoOverdueJob(context, job.authorId);
+    if (!job.invitedUserId) return;
+    const userIds = [job.invitedUserId];
+    await recordPostActivity(context, job, { type: 'job_invited', userIds, actorId: job.authorId });
+  },
+
+  async onEdited(context, job) {
+    const userIds = await context
+      .db('jobAssignments')
+      .where({ postId: job.id, state: 'applied' })
+      .pluck('helper_id');
+    await recordPostActivity(context, job, { type: 'job_edited', userIds, actorId: job.authorId });
+  },
+
+  cancelAsAuthor: (context, job, actor) => applyJobAction(context, 'cancel', { job, actor }),
+
+  async cancelIfPossible(context, job) {
+    if (JOB_ACTIONS.cancel.from.includes(job.status)) await cancelJob(context, job);
+  },
+
+  async releaseParticipant(context, job, userId) {
+    if (!JOB_ACTIONS.withdraw.from.includes(job.status)) return;
+    const application = await context
+      .db('jobAssignments')
+      .where({ postId: job.id, helperId: userId })
+      .first();
+    const hasEnded = application && !STANDING_APPLICATION_STATES.includes(application.state);
+    if (!hasEnded) await withdrawFromJob(context, job, { actorId: userId });
+  },
+};
