@@ -1,0 +1,1 @@
+export const LOCAL_CLIENT_ID = 'manita-local';
