@@ -18,7 +18,7 @@ export default defineConfig([
   globalIgnores(['output/', '**/dist/', '**/.expo/']),
   js.configs.recommended,
   { ignores: [...APP_FILES, 'rules/*.js'], languageOptions: { globals: globals.nodeBuiltin } },
-  { files: APP_FILES, extends: [expoConfig] },
+  { files: APP_FILES, extends: [expoConfig], languageOptions: { ecmaVersion: 'latest' } },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   // These files pass callbacks to the page.
   { files: ['e2e/**', 'bench/screens/**'], languageOptions: { globals: globals.browser } },

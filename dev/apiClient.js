@@ -39,3 +39,9 @@ export async function signInMember(backend, subject, profile) {
   const { displayName } = await client.patch('/me', profile);
   return { ...client, id: user.id, subject, displayName, token };
 }
+
+export function createPhotoForm(bytes) {
+  const form = new FormData();
+  form.append('photo', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
+  return form;
+}

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
+export const EARTH_RADIUS_KM = 6371;
+export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
+
+export function toRadians(degrees) {
+  return (degrees * Math.PI) / 180;
+}
 
 /** Rounds degrees. The default of 3 decimals is about 100 m; 2 decimals is about 1 km. */
 export function roundCoordinate(degrees, decimalCount = 3) {

@@ -38,6 +38,11 @@ export function getMaxClaimableHours({ estHours, actualHours }) {
   return actualHours ?? Math.min(2 * estHours, MAX_HOURS);
 }
 
+/** Whether a job of `estHours` exceeds what its author can spend beyond their other promises. */
+export function mayPayLate({ spendable, promised }, estHours) {
+  return spendable - promised < estHours;
+}
+
 /** Returns the award by which `userId` gives way in a dispute, or null if they are not a party. */
 export function getConcessionHours(job, userId) {
   if (userId === job.authorId) return job.actualHours;

@@ -1,13 +1,9 @@
 import { RADIUS_KM_LIMITS } from '@manita/rules/communities.js';
+import { KM_PER_DEGREE } from '@manita/rules/coordinates.js';
 import { buildPage, MIN_ID } from '../db/pagination.js';
 import { prepareStatement } from '../db/prepareStatement.js';
 import { buildIsoTimestampSql } from '../db/timestampSql.js';
-import {
-  buildBoundingBoxSql,
-  buildDistanceSql,
-  getBoundingBox,
-  KM_PER_DEGREE,
-} from '../places/geometry.js';
+import { buildBoundingBoxSql, buildDistanceSql, getBoundingBox } from '../places/geometry.js';
 
 // The latitude test discards most of the bounding box before any trigonometry runs.
 const selectNearby = prepareStatement(`

@@ -40,10 +40,7 @@ export const experienceHooks = {
     await cancelExperience(context, experience);
   },
 
-  async cancelIfPossible(context, experience) {
-    if (canCancelExperience(experience, context.clock.now()))
-      await cancelExperience(context, experience);
-  },
+  cancel: cancelExperience,
 
   async releaseParticipant(context, experience, userId) {
     if (hasStarted(experience, context.clock.now())) return;

@@ -3,13 +3,15 @@ import { prepareStatement } from '../db/prepareStatement.js';
 import { listTasks } from './tasks.js';
 
 const selectOverview = prepareStatement(`
-  select balance, held,
+  select balance, held, entry_count,
     (select count(*) from messages
       where recipient_id = :actorId and read_at is null) as unread_message_count,
     (select coalesce(json_agg(json_build_object(
         'id', id,
         'name', name,
         'town', town,
+        'centerLat', center_lat,
+        'centerLng', center_lng,
         'memberCount', member_count,
         'membership', json_build_object('role', role, 'status', status),
         'pendingCount', case when role = 'admin' then (

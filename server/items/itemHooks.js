@@ -25,7 +25,7 @@ async function closeItem(context, item) {
 export const itemHooks = {
   onCreated: attachPhotos,
   onEdited: attachPhotos,
-  cancelIfPossible: closeItem,
+  cancel: closeItem,
   releaseParticipant: releaseReservation,
 
   async cancelAsAuthor(context, item, actor) {

@@ -1,5 +1,6 @@
 import { getSpendableHours } from '@manita/rules/hours.js';
 import { STANDING_APPLICATION_STATES } from '@manita/rules/jobActions.js';
+import { mayPayLate } from '@manita/rules/jobs.js';
 import { listAdminIds } from '../communities/guards.js';
 import { prepareStatement } from '../db/prepareStatement.js';
 import { buildCompletedJobCountSql } from '../members/personSql.js';
@@ -23,13 +24,9 @@ async function loadPaymentOutlook(context, job, isAuthor) {
     userId: job.authorId,
     excludedPostId: job.id,
   });
-  const spendable = getSpendableHours(account);
-  const mayPayLate = spendable - account.promised < job.estHours;
-  if (!isAuthor) return { mayPayLate };
-  return {
-    mayPayLate,
-    budget: { balance: account.balance, spendable, promised: account.promised },
-  };
+  const { balance, promised } = account;
+  const budget = { balance, promised, spendable: getSpendableHours(account) };
+  return { mayPayLate: mayPayLate(budget, job.estHours), budget: isAuthor ? budget : undefined };
 }
 
 /** Loads the fields that a job's view has only in some statuses and for some viewers. */

@@ -22,9 +22,7 @@ export const jobHooks = {
 
   cancelAsAuthor: (context, job, actor) => applyJobAction(context, 'cancel', { job, actor }),
 
-  async cancelIfPossible(context, job) {
-    if (JOB_ACTIONS.cancel.from.includes(job.status)) await cancelJob(context, job);
-  },
+  cancel: cancelJob,
 
   async releaseParticipant(context, job, userId) {
     if (!JOB_ACTIONS.withdraw.from.includes(job.status)) return;

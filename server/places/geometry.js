@@ -1,9 +1,4 @@
-const EARTH_RADIUS_KM = 6371;
-export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
-
-function toRadians(degrees) {
-  return (degrees * Math.PI) / 180;
-}
+import { EARTH_RADIUS_KM, KM_PER_DEGREE, toRadians } from '@manita/rules/coordinates.js';
 
 /** Returns the SQL for the great-circle distance in km from the parameters `:lat` and `:lng`. */
 export function buildDistanceSql(latColumn, lngColumn) {

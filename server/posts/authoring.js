@@ -1,5 +1,6 @@
 import { AppError } from '@manita/rules/errors.js';
 import { POST_CONTENT_SCHEMAS } from '@manita/rules/posts.js';
+import { isEditable } from '@manita/rules/postStatuses.js';
 import { buildSearchText, getSkillKey } from '@manita/rules/skills.js';
 import { parseInput } from '@manita/rules/validation.js';
 import {
@@ -12,10 +13,8 @@ import { insertIdempotently } from '../db/insertIdempotently.js';
 import { runTransaction } from '../db/runTransaction.js';
 import { changePost } from './changePost.js';
 import { getPost } from './getPost.js';
-import { POST_KIND_HOOKS } from './postKindHooks.js';
+import { cancelIfPossible, POST_KIND_HOOKS } from './postKindHooks.js';
 import { recordPostActivity, updatePost } from './postRecords.js';
-
-const EDITABLE_STATUSES = ['open', 'full'];
 
 function addSearchColumns(content) {
   const { title, description, skills = [] } = content;
@@ -50,7 +49,7 @@ export function createPost(rootContext, { actorId, ...content }) {
 export function editPost(rootContext, { actorId, postId, changes }) {
   return changePost(rootContext, { actorId, postId }, async (context, post) => {
     if (post.authorId !== actorId) throw new AppError('forbidden');
-    if (!EDITABLE_STATUSES.includes(post.status)) throw new AppError('wrong_state');
+    if (!isEditable(post)) throw new AppError('wrong_state');
 
     // Validated as a whole, because some rules span fields that `changes` may omit.
     const content = parseInput(POST_CONTENT_SCHEMAS[post.kind], {
@@ -76,7 +75,7 @@ export function removePost(rootContext, { actorId, postId }) {
     if (!actor.isAdmin) throw new AppError('admin_required');
     if (post.removedAt) return;
 
-    await POST_KIND_HOOKS[post.kind].cancelIfPossible(context, post);
+    await cancelIfPossible(context, post);
     await updatePost(context, post, { removedAt: context.clock.now() });
     await recordPostActivity(context, post, {
       type: 'post_removed',

@@ -1,5 +1,5 @@
 import { lockAccounts } from '../ledger/payments.js';
-import { POST_KIND_HOOKS } from './postKindHooks.js';
+import { cancelIfPossible, POST_KIND_HOOKS } from './postKindHooks.js';
 
 const INVOLVED_POST_IDS_SQL = `
   select id from posts where author_id = :userId and closed_at is null
@@ -29,9 +29,8 @@ export async function releaseCommitments(context, { userId, communityIds }) {
   await lockAccounts(context, [...new Set([userId, ...partyIds, ...guestIds])]);
 
   for (const post of posts) {
-    const hooks = POST_KIND_HOOKS[post.kind];
-    if (post.authorId === userId) await hooks.cancelIfPossible(context, post);
-    else await hooks.releaseParticipant(context, post, userId);
+    if (post.authorId === userId) await cancelIfPossible(context, post);
+    else await POST_KIND_HOOKS[post.kind].releaseParticipant(context, post, userId);
   }
   return posts;
 }

@@ -1,3 +1,4 @@
+import { isCancellable } from '@manita/rules/postStatuses.js';
 import { experienceHooks } from '../experiences/experienceHooks.js';
 import { itemHooks } from '../items/itemHooks.js';
 import { jobHooks } from '../jobs/jobHooks.js';
@@ -8,7 +9,12 @@ import { jobHooks } from '../jobs/jobHooks.js';
  *
  * - `onCreated(context, post)` and `onEdited(context, post, previousPost)`
  * - `cancelAsAuthor(context, post, actor)` checks the actor and the status
- * - `cancelIfPossible(context, post)` runs when an admin removes the post or its author departs
+ * - `cancel(context, post)` runs when an admin removes the post or its author departs
  * - `releaseParticipant(context, post, userId)` runs when anyone else involved departs
  */
 export const POST_KIND_HOOKS = { job: jobHooks, experience: experienceHooks, item: itemHooks };
+
+export async function cancelIfPossible(context, post) {
+  if (isCancellable(post, context.clock.now()))
+    await POST_KIND_HOOKS[post.kind].cancel(context, post);
+}

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signInMember } from '@manita/dev/apiClient.js';
+import { createChatFixture } from '@manita/dev/fixtures/chatFixture.js';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createJob, makeFriends } from '@manita/dev/scenarios.js';
 import { assertAuditPasses, assertError, assertPost } from './support/assertions.js';
-import { createChatFixture } from './support/chatFixture.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { uploadPhoto } from './support/photos.js';
 import { listValues } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createExperience, createJob } from '@manita/dev/scenarios.js';
 import { listFailedAuditChecks } from './support/assertions.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { runScript } from './support/runScript.js';
 import { startTestBackend } from './support/testBackend.js';
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createExperience, createJob, payHours } from '@manita/dev/scenarios.js';
 import { startBackend } from '@manita/dev/startBackend.js';
 import { HOUR_MS } from '@manita/rules/time.js';
 import { assertBalance, assertError, assertPost, assertProperties } from './support/assertions.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { startTestBackend } from './support/testBackend.js';
 
 const backend = await startTestBackend();

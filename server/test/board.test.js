@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createJob } from '@manita/dev/scenarios.js';
 import { assertBalance, assertError, assertPost, assertProperties } from './support/assertions.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { fetchAllPages, listValues, sendConcurrently } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 

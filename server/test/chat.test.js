@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createChatFixture } from '@manita/dev/fixtures/chatFixture.js';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { makeFriends } from '@manita/dev/scenarios.js';
+import { openSocket } from '@manita/dev/socketClient.js';
 import { startBackend } from '@manita/dev/startBackend.js';
 import { SESSION_ENDED_CLOSE_CODE } from '@manita/rules/socket.js';
 import { range } from 'es-toolkit';
 import { EVENT_CHANNEL } from '../realtime/eventPublisher.js';
 import { assertError, assertProperties } from './support/assertions.js';
-import { createChatFixture } from './support/chatFixture.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { fetchAllPages, listValues, sendConcurrently } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
-import { openSocket } from './support/testSocket.js';
 
 const backend = await startTestBackend();
 const createFixture = (options) => createChatFixture(backend, options);

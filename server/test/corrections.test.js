@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createExperience, payHours } from '@manita/dev/scenarios.js';
 import { assertBalance, assertError, assertProperties } from './support/assertions.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { countOutcomes, listValues, sendConcurrently } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 

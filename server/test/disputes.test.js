@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createJob } from '@manita/dev/scenarios.js';
 import {
   assertBalance,
@@ -7,7 +8,6 @@ import {
   assertFieldError,
   assertProperties,
 } from './support/assertions.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { countOutcomes, sendConcurrently } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { assertError, assertFieldError, assertPost } from './support/assertions.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { listValues } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createJob } from '@manita/dev/scenarios.js';
 import { DAY_MS } from '@manita/rules/time.js';
 import {
@@ -8,7 +9,6 @@ import {
   assertPost,
   assertProperties,
 } from './support/assertions.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { listValues } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createExperience, createItem, createJob, payHours } from '@manita/dev/scenarios.js';
 import { DAY_MS, MINUTE_MS } from '@manita/rules/time.js';
 import { sumBy } from 'es-toolkit';
 import { assertAuditPasses, assertBalance } from './support/assertions.js';
 import { getDatabaseDigest } from './support/databaseDigest.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { countOutcomes, fetchAllPages, listValues, sendConcurrently } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 

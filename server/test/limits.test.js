@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { openSocket } from '@manita/dev/socketClient.js';
 import { startBackend } from '@manita/dev/startBackend.js';
 import { MAX_BODY_BYTES, MAX_FRAME_BYTES } from '@manita/rules/limits.js';
 import { uniq } from 'es-toolkit';
@@ -8,7 +9,6 @@ import { createLogger } from '../logger.js';
 import { assertError } from './support/assertions.js';
 import { countOutcomes, sendConcurrently } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
-import { openSocket } from './support/testSocket.js';
 
 const logLines = [];
 const logger = createLogger('debug', { write: (line) => logLines.push(line) });

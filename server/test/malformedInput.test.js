@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { createChatFixture } from '@manita/dev/fixtures/chatFixture.js';
 import { createJob, payHours } from '@manita/dev/scenarios.js';
+import { openSocket } from '@manita/dev/socketClient.js';
 import { newPostSchema, POST_CONTENT_SCHEMAS } from '@manita/rules/posts.js';
 import { pick } from 'es-toolkit';
 import fc from 'fast-check';
 import { routes } from '../http/routes.js';
 import { clientEvents } from '../realtime/socketEvents.js';
-import { createChatFixture } from './support/chatFixture.js';
 import { getDatabaseDigest } from './support/databaseDigest.js';
 import { startTestBackend } from './support/testBackend.js';
-import { openSocket } from './support/testSocket.js';
 
 const backend = await startTestBackend();
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createChatFixture } from '@manita/dev/fixtures/chatFixture.js';
 import { createExperience, createItem, makeFriends, payHours } from '@manita/dev/scenarios.js';
-import { createChatFixture } from './support/chatFixture.js';
+import { openSocket } from '@manita/dev/socketClient.js';
 import { startTestBackend } from './support/testBackend.js';
-import { openSocket } from './support/testSocket.js';
 
 const backend = await startTestBackend();
 

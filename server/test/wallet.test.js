@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { createExperience, createItem, payHours } from '@manita/dev/scenarios.js';
 import { range, uniq } from 'es-toolkit';
 import { assertProperties } from './support/assertions.js';
-import { createJobFixture } from './support/jobFixture.js';
 import { listValues } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 

@@ -1,7 +1,7 @@
 import { sortBy, sumBy } from 'es-toolkit';
 
 const FLOOR = -5;
-const AUTO_CONFIRM_HOURS = 168;
+export const AUTO_CONFIRM_HOURS = 168;
 const REFUND_NOTICE_HOURS = 24;
 
 /**

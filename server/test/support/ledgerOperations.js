@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createExperience, createItem, createJob } from '@manita/dev/scenarios.js';
 import { HOUR_MS } from '@manita/rules/time.js';
+import { AUTO_CONFIRM_HOURS } from './ledgerModel.js';
 
 function pickItem(items, { choice }) {
   return items[choice % items.length];
@@ -39,7 +40,7 @@ export const LEDGER_OPERATIONS = {
       hours: step.hours,
       status: 'done_pending',
     };
-    const times = { doneTime: model.time, dueTime: model.time + 168 };
+    const times = { doneTime: model.time, dueTime: model.time + AUTO_CONFIRM_HOURS };
     return {
       isAccepted: !model.isOverdue(step.actor),
       send: () => addPost(world, step, createJob(community, options), times),

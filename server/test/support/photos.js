@@ -1,3 +1,4 @@
+import { createPhotoForm } from '@manita/dev/apiClient.js';
 import sharp from 'sharp';
 
 export function createImage({ width = 64, height = 48 } = {}) {
@@ -5,9 +6,7 @@ export function createImage({ width = 64, height = 48 } = {}) {
 }
 
 export function sendPhoto(member, bytes) {
-  const form = new FormData();
-  form.append('photo', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
-  return member.request('post', '/photos', form);
+  return member.request('post', '/photos', createPhotoForm(bytes));
 }
 
 export async function uploadPhoto(member) {

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
-import { signInMember } from '@manita/dev/apiClient.js';
-import { createCommunity } from '@manita/dev/scenarios.js';
+import { createMemberFactory } from '@manita/dev/fixtures/memberFactory.js';
 import { startTemporaryBackend } from '@manita/dev/temporaryDatabase.js';
 import { HOUR_MS } from '@manita/rules/time.js';
 
@@ -22,24 +20,11 @@ export async function startTestBackend(options) {
   const backend = await startTemporaryBackend({ clock, ...options });
   after(backend.stop);
 
-  function createMember(displayName = 'Member', profile = {}) {
-    return signInMember(backend, randomUUID(), { displayName, ...profile });
-  }
-
-  /** Returns `{ community, admin }` and an active member under each of `memberNames`. */
-  async function createTimebank(memberNames = [], communityFields = {}) {
-    const admin = await createMember('admin');
-    const members = await Promise.all(memberNames.map((name) => createMember(name)));
-    const community = await createCommunity(admin, { members, ...communityFields });
-    const membersByName = Object.fromEntries(members.map((member) => [member.displayName, member]));
-    return { community, admin, ...membersByName };
-  }
-
   async function advanceClock(milliseconds) {
     clock.advance(milliseconds);
     await backend.advanceClock(0);
   }
 
   const getTimeInHours = (hours) => new Date(clock.now().getTime() + hours * HOUR_MS);
-  return { ...backend, createMember, createTimebank, advanceClock, getTimeInHours };
+  return { ...backend, ...createMemberFactory(backend), advanceClock, getTimeInHours };
 }

@@ -23,6 +23,7 @@ export async function openSocket(backend, member) {
     frames,
     closeCode,
     takeFrame,
+    close: () => socket.close(),
     sendData: (data) => socket.send(data),
     sendFrame: (frame) => socket.send(JSON.stringify(frame)),
   };

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout.js';
+import { colors, spacing } from '../../styles/theme.js';
+import { formatName } from '../../utils/format.js';
+import AppText from './AppText.js';
+import Avatar from './Avatar.js';
+import Icon from './Icon.js';
+import IconTile from './IconTile.js';
+import Touchable from './Touchable.js';
+
+/** A row led by an `icon` or a `person`. With `isCard` it stands alone, outside a Card. */
+export default function ListRow({
+  icon,
+  tone,
+  person,
+  title = formatName(person),
+  subtitle,
+  subtitleLineCount = 4,
+  trailing,
+  onPress,
+  isCard = false,
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container
+      {...(onPress && { onPress })}
+      style={[isCard && layout.card, isCard && styles.card, layout.row]}
+    >
+      {person ? <Avatar person={person} /> : <IconTile icon={icon} tone={tone} />}
+      <View style={layout.fill}>
+        <AppText variant="strong">{title}</AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing || (onPress && <Icon name="chevron-forward" size={16} color={colors.muted} />)}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: spacing.md } });

@@ -1,0 +1,34 @@
+import { getSkillKey, getSkillLabel } from '@manita/rules/skills.js';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../../stores/sessionStore.js';
+import ChipGroup from '../common/ChipGroup.js';
+import SearchBox from '../forms/SearchBox.js';
+
+const MAX_SKILL_FILTER_COUNT = 12;
+
+/** Offers the reader's own skills as filters, then those of the unfiltered `jobs`. */
+export default function JobFilters({ jobs, search, skill, onSkillChange }) {
+  const { t, i18n } = useTranslation();
+  const user = useCurrentUser();
+  const skillKeys = new Set(
+    [...user.skills, ...jobs.flatMap((job) => job.skills)].map(getSkillKey),
+  );
+  const options = [...skillKeys]
+    .slice(0, MAX_SKILL_FILTER_COUNT)
+    .map((key) => ({ value: key, label: getSkillLabel(key, i18n.language) }));
+
+  return (
+    <>
+      <SearchBox label={t('home.searchJobs')} search={search} />
+      {options.length > 0 && (
+        <ChipGroup
+          isScrollable
+          label={t('profile.skills')}
+          options={[{ label: t('home.allSkills') }, ...options]}
+          value={skill}
+          onChange={onSkillChange}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createClusterIndex, listClusters } from '../../utils/clusters.js';
+import { estimateDistanceKm, toPublicPosition } from '../../utils/positions.js';
+import Chip from '../common/Chip.js';
+import CommunityCard from '../communities/CommunityCard.js';
+import MapFrame from './MapFrame.js';
+
+// The share of the search radius by which the map must move before a new search is offered.
+const MIN_MOVE_RATIO = 0.25;
+
+/** The clustered map of `communities`, with a preview of the tapped pin below it. */
+export default function CommunityMap({ searchArea, communities, onSearchArea }) {
+  const { t } = useTranslation();
+  const [targetViewport, setTargetViewport] = useState(searchArea);
+  const [visibleViewport, setVisibleViewport] = useState(searchArea);
+  const [selectedIds, setSelectedIds] = useState([]);
+  const clusterIndex = useMemo(() => createClusterIndex(communities ?? []), [communities]);
+
+  const markers = listClusters(clusterIndex, visibleViewport).map((cluster) => {
+    const [{ id, name }] = cluster.communities;
+    const count = cluster.communities.length;
+    const label = count > 1 ? t('map.cluster', { count }) : name;
+    return { ...cluster, key: id, count, label, isSelected: selectedIds.includes(id) };
+  });
+
+  function handleMarkerPress(marker) {
+    if (marker.expandedViewport) setTargetViewport(marker.expandedViewport);
+    else setSelectedIds(marker.communities.map(({ id }) => id));
+  }
+
+  const hasMoved =
+    estimateDistanceKm(searchArea, visibleViewport) > searchArea.radiusKm * MIN_MOVE_RATIO;
+  return (
+    <>
+      <MapFrame
+        viewport={targetViewport}
+        markers={markers}
+        onMarkerPress={handleMarkerPress}
+        onViewportChange={setVisibleViewport}
+      >
+        {hasMoved && (
+          <Chip
+            isSelected
+            icon="refresh"
+            label={t('map.searchThisArea')}
+            onPress={() => onSearchArea(toPublicPosition(visibleViewport))}
+          />
+        )}
+      </MapFrame>
+      {communities
+        ?.filter(({ id }) => selectedIds.includes(id))
+        .map((community) => (
+          <CommunityCard key={community.id} community={community} isHighlighted />
+        ))}
+    </>
+  );
+}

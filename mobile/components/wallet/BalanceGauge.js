@@ -1,0 +1,38 @@
+import { BALANCE_FLOOR } from '@manita/rules/hours.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout.js';
+import { colors } from '../../styles/theme.js';
+import { formatSignedHours } from '../../utils/format.js';
+import AppText from '../common/AppText.js';
+
+/** Shows how far the balance is above the floor, on a scale that ends at +5 or at the balance. */
+export default function BalanceGauge({ balance }) {
+  const { t } = useTranslation();
+  const maxHours = Math.max(-BALANCE_FLOOR, balance);
+  const toPercentage = (hours) =>
+    `${(100 * (hours - BALANCE_FLOOR)) / (maxHours - BALANCE_FLOOR)}%`;
+
+  return (
+    <View style={layout.tightStack}>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: toPercentage(balance) }]} />
+        <View style={[styles.zeroMark, { left: toPercentage(0) }]} />
+      </View>
+      <View style={layout.spread}>
+        <AppText variant="small" color={colors.onNavyMuted}>
+          {t('wallet.floor', { hours: BALANCE_FLOOR })}
+        </AppText>
+        <AppText aria-hidden variant="small" color={colors.onNavyMuted}>
+          {formatSignedHours(maxHours)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 10, borderRadius: 5, backgroundColor: colors.secondary },
+  fill: { height: 10, borderRadius: 5, backgroundColor: colors.goldOnNavy },
+  zeroMark: { position: 'absolute', top: -3, width: 2, height: 16, backgroundColor: colors.onNavy },
+});

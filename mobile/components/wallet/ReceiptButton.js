@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../common/Button.js';
+
+export default function ReceiptButton({ transactionId, ...buttonProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('receipt.view')}
+      icon="receipt-outline"
+      variant="secondary"
+      onPress={() => navigation.navigate('Receipt', { transactionId }, { pop: true })}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useRef, useState } from 'react';
+import { refreshActiveQueries } from '../services/queries.js';
+import { useIsOffline } from '../stores/connectionStore.js';
+
+/**
+ * The one way to write. `run` ignores a second tap, keeps a failure in `error`, and refreshes what
+ * is on screen. A refusal refreshes too, because it usually means that the screen was stale.
+ */
+export function useMutation(mutate, { onSuccess, onError } = {}) {
+  const isOffline = useIsOffline();
+  const isRunningRef = useRef(false);
+  const [state, setState] = useState({ isPending: false, error: null });
+
+  async function run(input) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setState({ isPending: true, error: null });
+
+    const { result, error } = await mutate(input).then(
+      (value) => ({ result: value }),
+      (reason) => ({ error: reason }),
+    );
+    const refresh = refreshActiveQueries();
+    if (error) {
+      onError?.(error);
+    } else {
+      onSuccess?.(result);
+      // The control stays busy until the screen shows the change.
+      await refresh;
+    }
+    isRunningRef.current = false;
+    setState({ isPending: false, error });
+  }
+
+  return { ...state, run, isDisabled: isOffline };
+}

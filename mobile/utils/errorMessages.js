@@ -1,0 +1,13 @@
+import { i18n } from '../services/i18n.js';
+
+export function translateFieldError({ code, ...parameters }) {
+  return i18n.t(`validation.${code}`, parameters);
+}
+
+/** Returns the message for a failed write. */
+export function translateError(error) {
+  const [fieldError] = Object.values(error.fields ?? {});
+  return fieldError
+    ? translateFieldError(fieldError)
+    : i18n.t([`errors.${error.code}`, 'errors.network']);
+}
