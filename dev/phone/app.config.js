@@ -1,0 +1,3 @@
+import { buildAppConfig } from '@manita/mobile/app.config.js';
+
+export default { ...buildAppConfig('../../mobile'), slug: 'manita-dev' };
