@@ -4,13 +4,15 @@ import { getZoom } from '@manita/mobile/utils/clusters.js';
 import { toPublicPosition } from '@manita/mobile/utils/positions.js';
 import { KM_PER_DEGREE } from '@manita/rules/coordinates.js';
 import { PAGE_LIMITS } from '@manita/rules/limits.js';
-import { canvas, divIcon, geoJSON, layerGroup, map as createMap, marker } from 'leaflet';
+import { canvas, divIcon, geoJSON, latLng, layerGroup, map as createMap, marker } from 'leaflet';
 import { feature } from 'topojson-client';
 import world from 'world-atlas/countries-50m.json';
 
 import 'leaflet/dist/leaflet.css';
 
 const LAND_STYLE = { color: '#B8C4D6', weight: 1, fillColor: '#F3F1E8', fillOpacity: 1 };
+const COUNTRIES_ACROSS_180 = ['Fiji', 'Russia'];
+const MIN_LABEL_ZOOM = 4;
 const LABEL_SPACING = { x: 120, y: 30 };
 
 export function getViewport(map) {
@@ -32,6 +34,7 @@ async function labelTowns(map, labelLayer) {
   );
   const labelPoints = [];
   labelLayer.clearLayers();
+  if (zoom < MIN_LABEL_ZOOM) return;
 
   for (const place of places.sort((first, second) => second.population - first.population)) {
     const point = map.project(place, zoom);
@@ -53,6 +56,15 @@ async function labelTowns(map, labelLayer) {
   }
 }
 
+function drawCountries(map) {
+  const options = { style: LAND_STYLE, interactive: false, renderer: canvas() };
+  for (const country of feature(world, world.objects.countries).features) {
+    const offset = COUNTRIES_ACROSS_180.includes(country.properties.name) ? 360 : 0;
+    const coordsToLatLng = ([lng, lat]) => latLng(lat, lng < 0 ? lng + offset : lng);
+    geoJSON(country, { ...options, coordsToLatLng }).addTo(map);
+  }
+}
+
 /** Creates a map of country outlines and town labels, which needs no tile host. */
 export function createOutlineMap(element) {
   // A zoom animation that outlives its map throws.
@@ -64,11 +76,7 @@ export function createOutlineMap(element) {
     maxZoom: 18,
     trackResize: false,
   });
-  geoJSON(feature(world, world.objects.countries), {
-    style: LAND_STYLE,
-    interactive: false,
-    renderer: canvas(),
-  }).addTo(map);
+  drawCountries(map);
 
   const labelLayer = layerGroup().addTo(map);
   // Offline, the map simply has no labels.

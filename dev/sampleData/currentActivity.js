@@ -53,6 +53,7 @@ async function addChat(backend, { story, cast: { founder, handy } }) {
   const { id: conversationId } = await handy.post('/conversations', { userId: founder.id });
   const sockets = [await openSocket(backend, handy), await openSocket(backend, founder)];
   for (const [index, body] of story.chat.entries()) {
+    sockets[index % 2].sendFrame({ type: 'message.read', conversationId });
     sockets[index % 2].sendFrame({ type: 'message.send', id: randomUUID(), conversationId, body });
     await sockets[0].takeFrame('message.new');
   }

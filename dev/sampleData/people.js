@@ -28,7 +28,13 @@ export const PEOPLE = {
     language: 'es',
     skills: ['Música', 'Apoyo escolar'],
   },
-  ines: { displayName: 'Inés Galán', language: 'es', skills: ['Cuidado de mascotas'] },
+  ines: {
+    displayName: 'Inés Galán',
+    language: 'es',
+    skills: ['Cuidado de mascotas'],
+    homeLat: 37.388,
+    homeLng: -5.99,
+  },
 
   alice: {
     displayName: 'Alice Morgan',
@@ -55,7 +61,13 @@ export const PEOPLE = {
     skills: ['Computers', 'Bike repair', 'Photography'],
   },
   grace: { displayName: 'Grace Whitfield', language: 'en', skills: ['Music', 'Tutoring'] },
-  sam: { displayName: 'Sam Reid', language: 'en', skills: ['Pet care'] },
+  sam: {
+    displayName: 'Sam Reid',
+    language: 'en',
+    skills: ['Pet care'],
+    homeLat: 51.464,
+    homeLng: -2.56,
+  },
 };
 
 export const FEATURED_LOGINS = [

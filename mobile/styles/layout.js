@@ -4,7 +4,6 @@ import { colors, radii, shadows, spacing } from './theme.js';
 /** Arrangements and surfaces that many components share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
   centeredText: { textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

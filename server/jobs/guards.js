@@ -4,7 +4,7 @@ import { prepareStatement } from '../db/prepareStatement.js';
 export function buildHasOverdueJobSql(userIdSql) {
   return `exists (
     select from posts overdue
-    where overdue.author_id = ${userIdSql} and overdue.closed_at is null and overdue.is_overdue)`;
+    where overdue.author_id = ${userIdSql} and overdue.is_overdue)`;
 }
 
 const selectHasOverdueJob = prepareStatement(

@@ -1,5 +1,4 @@
-import { Text } from 'react-native';
-import { layout } from '../../styles/layout.js';
+import { StyleSheet, Text } from 'react-native';
 import { textVariants } from '../../styles/theme.js';
 
 // Large type needs less enlargement, and would otherwise break inside words on a narrow phone.
@@ -10,8 +9,11 @@ export default function AppText({ variant = 'body', color, style, ...textProps }
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      style={[layout.shrink, textVariants[variant], color && { color }, style]}
+      style={[styles.text, textVariants[variant], color && { color }, style]}
       {...textProps}
     />
   );
 }
+
+// The typeface sets tightly, which hurts at small sizes.
+const styles = StyleSheet.create({ text: { flexShrink: 1, letterSpacing: 0.15 } });

@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    minWidth: 58,
     maxWidth: '100%',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,

@@ -50,6 +50,7 @@ export default function PagedList({
       onEndReached={() => canLoadMore && !nextPage.hasFailed && nextPage.run()}
       refreshing={pullToRefresh.isBusy}
       onRefresh={inverted ? undefined : pullToRefresh.run}
+      tabIndex={0}
       windowSize={7}
       // Clipping would detach a focused field or a map in the header on Android.
       removeClippedSubviews={false}

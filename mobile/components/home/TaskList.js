@@ -9,7 +9,7 @@ const TASK_STYLES = {
   pay_overdue: { icon: 'alert-circle', tone: 'red', screenName: 'JobProgress' },
   confirm_hours: { icon: 'checkmark-done', screenName: 'JobProgress' },
   answer_dispute: { icon: 'chatbox-ellipses', tone: 'red', screenName: 'JobProgress' },
-  rule_dispute: { icon: 'scale', tone: 'red', screenName: 'JobProgress' },
+  rule_dispute: { icon: 'warning', tone: 'red', screenName: 'JobProgress' },
   choose_helper: { icon: 'people', screenName: 'PostDetail' },
   answer_invitation: { icon: 'mail-open', screenName: 'PostDetail' },
   finish_job: { icon: 'hammer', screenName: 'JobProgress' },

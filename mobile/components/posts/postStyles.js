@@ -5,7 +5,7 @@ export const POST_STATUS_STYLES = {
   assigned: { icon: 'person', tone: 'navy' },
   done_pending: { icon: 'hourglass', tone: 'gold' },
   overdue: { icon: 'alert-circle', tone: 'red' },
-  disputed: { icon: 'scale', tone: 'red' },
+  disputed: { icon: 'warning', tone: 'red' },
   completed: { icon: 'checkmark-circle', tone: 'teal' },
   cancelled: { icon: 'close-circle', tone: 'neutral' },
   full: { icon: 'people', tone: 'gold' },

@@ -6,10 +6,12 @@ import { colors } from '../../styles/theme.js';
 import { formatSignedHours } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
 
-/** Shows how far the balance is above the floor, on a scale that ends at +5 or at the balance. */
+const SCALE_STEP_HOURS = 5;
+
+/** Shows how far the balance is above the floor, with a mark at zero. */
 export default function BalanceGauge({ balance }) {
   const { t } = useTranslation();
-  const maxHours = Math.max(-BALANCE_FLOOR, balance);
+  const maxHours = (Math.floor(Math.max(balance, 0) / SCALE_STEP_HOURS) + 1) * SCALE_STEP_HOURS;
   const toPercentage = (hours) =>
     `${(100 * (hours - BALANCE_FLOOR)) / (maxHours - BALANCE_FLOOR)}%`;
 

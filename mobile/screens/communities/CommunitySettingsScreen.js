@@ -35,7 +35,7 @@ export default function CommunitySettingsScreen({ navigation, route }) {
           onPress={linkTo('Members', { status: 'pending' })}
         />
         <ListRow
-          icon="scale"
+          icon="warning"
           tone="red"
           title={t('disputes.title')}
           trailing={disputeCount > 0 && <CountBadge count={disputeCount} />}

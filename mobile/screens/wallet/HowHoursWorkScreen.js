@@ -7,7 +7,7 @@ const TOPICS = [
   { key: 'floor', icon: 'trending-down', tone: 'navy' },
   { key: 'payment', icon: 'checkmark-done', tone: 'teal' },
   { key: 'overdue', icon: 'hourglass', tone: 'violet' },
-  { key: 'dispute', icon: 'scale', tone: 'red' },
+  { key: 'dispute', icon: 'warning', tone: 'red' },
 ];
 
 export default function HowHoursWorkScreen() {

@@ -57,6 +57,7 @@ export function up(db) {
     create index on posts (community_id, status) where closed_at is null;
     create index on posts (author_id, created_at, id);
     create index on posts (author_id) where closed_at is null;
+    create index on posts (author_id) where is_overdue;
     create index on posts (helper_id) where closed_at is null and helper_id is not null;
     create index on posts (helper_id) where status = 'completed';
     create index on posts (invited_user_id) where status = 'open' and invited_user_id is not null;

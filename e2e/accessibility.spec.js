@@ -1,0 +1,32 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { defineSceneTests } from './screens/defineSceneTests.js';
+
+const MIN_TOUCH_SIZE = 44;
+
+function listSmallTargets(elements, minSize) {
+  return elements
+    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+    .map((element) => element.ariaLabel ?? element.textContent);
+}
+
+async function inspectScreen(page, screenName) {
+  await page.waitForFunction(() => document.getAnimations().length === 0);
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  expect.soft(seriousViolations, screenName).toEqual([]);
+
+  const targets = page
+    .locator('[role="button"], [role="tab"], [role="radio"]')
+    .filter({ visible: true });
+  expect.soft(await targets.evaluateAll(listSmallTargets, MIN_TOUCH_SIZE), screenName).toEqual([]);
+}
+
+defineSceneTests({
+  title: 'axe finds nothing serious and targets are 44 points',
+  language: 'es',
+  contextOptions: { viewport: { width: 320, height: 568 } },
+  inspectScreen,
+});
