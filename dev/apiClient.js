@@ -1,20 +1,26 @@
-/** A JSON client for scripts and tests. `request` returns any reply; the verbs throw on failure. */
-export function createApiClient(baseUrl, token) {
-  async function request(method, path, body) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(baseUrl + path, {
-      method: method.toUpperCase(),
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-      },
-      body: isJson ? JSON.stringify(body) : body,
-    });
-    const { status, headers } = response;
-    const bytes = Buffer.from(await response.arrayBuffer());
-    const hasJson = headers.get('content-type')?.startsWith('application/json');
-    return { status, headers, body: hasJson ? JSON.parse(bytes) : bytes };
-  }
+async function sendOverHttp(baseUrl, { method, path, token, body }) {
+  const isJson = body !== undefined && !(body instanceof FormData);
+  const response = await fetch(baseUrl + path, {
+    method: method.toUpperCase(),
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(isJson && { 'content-type': 'application/json' }),
+    },
+    body: isJson ? JSON.stringify(body) : body,
+  });
+  const { status, headers } = response;
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const hasJson = headers.get('content-type')?.startsWith('application/json');
+  return { status, headers, body: hasJson ? JSON.parse(bytes) : bytes };
+}
+
+/**
+ * A JSON client for a real `backend` (`{ url }`) or the fake one (`{ handleRequest }`).
+ * `request` returns any reply. The verbs return the body, and throw on a failure.
+ */
+export function createApiClient(backend, token) {
+  const { handleRequest = (apiRequest) => sendOverHttp(backend.url, apiRequest) } = backend;
+  const request = async (method, path, body) => handleRequest({ method, path, token, body });
 
   async function requestBody(method, path, body) {
     const reply = await request(method, path, body);
@@ -31,11 +37,11 @@ export function createApiClient(baseUrl, token) {
   };
 }
 
-/** Signs `subject` in through the real route, saves `profile`, and returns a client with its id. */
+/** Signs `subject` in through the sign-in route, saves `profile`, and returns a client with its id. */
 export async function signInMember(backend, subject, profile) {
   const idToken = await backend.idTokenFor(subject);
-  const { token, user } = await createApiClient(backend.url).post('/auth/google', { idToken });
-  const client = createApiClient(backend.url, token);
+  const { token, user } = await createApiClient(backend).post('/auth/google', { idToken });
+  const client = createApiClient(backend, token);
   const { displayName } = await client.patch('/me', profile);
   return { ...client, id: user.id, subject, displayName, token };
 }

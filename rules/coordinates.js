@@ -14,3 +14,11 @@ export function toRadians(degrees) {
 export function roundCoordinate(degrees, decimalCount = 3) {
   return Number(degrees.toFixed(decimalCount));
 }
+
+/** An equirectangular approximation, which is enough at the scale of one map view. */
+export function estimateDistanceKm(from, to) {
+  return (
+    KM_PER_DEGREE *
+    Math.hypot(to.lat - from.lat, (to.lng - from.lng) * Math.cos(toRadians(from.lat)))
+  );
+}

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createIdentityVerifier } from './auth/identityVerifier.js';
+import { createTokenAuthenticator } from './auth/sessions.js';
 import { createDatabase } from './db/createDatabase.js';
 import { prepareDatabase } from './db/prepareDatabase.js';
 import { createHttpApp } from './http/createHttpApp.js';
@@ -37,6 +38,7 @@ export async function startServer({
     logger,
     publishEvent: publisher.publishEvent,
     verifyIdToken: createIdentityVerifier(identityProvider),
+    authenticateToken: createTokenAuthenticator({ db, clock }),
     consumeRateLimit: createRateLimiter(rateLimits),
     appLinkPrefix,
     // Injected, because the ledger calls it and jobs depend on the ledger.

@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE, roundCoordinate, toRadians } from '@manita/rules/coordinates.js';
+import { roundCoordinate } from '@manita/rules/coordinates.js';
 
 const PUBLIC_DECIMAL_COUNT = 2;
 
@@ -14,13 +14,5 @@ export function toPublicPosition(position) {
       lat: roundCoordinate(position.lat, PUBLIC_DECIMAL_COUNT),
       lng: roundCoordinate(position.lng, PUBLIC_DECIMAL_COUNT),
     }
-  );
-}
-
-/** A flat-earth approximation, which is enough at the scale of one map view. */
-export function estimateDistanceKm(from, to) {
-  return (
-    KM_PER_DEGREE *
-    Math.hypot(to.lat - from.lat, (to.lng - from.lng) * Math.cos(toRadians(from.lat)))
   );
 }

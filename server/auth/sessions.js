@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { AppError } from '@manita/rules/errors.js';
 import { DAY_MS, HOUR_MS } from '@manita/rules/time.js';
+import DataLoader from 'dataloader';
 import { prepareStatement } from '../db/prepareStatement.js';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -8,9 +9,11 @@ const SESSION_LIFETIME_MS = 90 * DAY_MS;
 // `lastUsedAt` is written at most this often, so that a read request stays a read.
 const RENEWAL_INTERVAL_MS = HOUR_MS;
 
-const findSession = prepareStatement(`
-  select user_id, last_used_at < :renewBefore as needs_renewal
-  from sessions where token_hash = :tokenHash and last_used_at > :expiredBefore`);
+// The subquery hides the array's length, which would make PostgreSQL plan each call again.
+const selectLiveSessions = prepareStatement(`
+  select token_hash, user_id, last_used_at < :renewBefore as needs_renewal
+  from sessions where token_hash = any (array(select unnest(:tokenHashes::text[])))
+    and last_used_at > :expiredBefore`);
 
 function hashToken(token) {
   return hash('sha256', token, 'base64url');
@@ -22,21 +25,39 @@ export async function createSession({ db, clock }, userId) {
   return token;
 }
 
-/** Returns `{ userId, tokenHash }` for a live session token, or throws `unauthenticated`. */
-export async function authenticateToken({ db, clock }, token) {
-  if (!token) throw new AppError('unauthenticated');
-
+async function findLiveSessions({ db, clock }, tokenHashes) {
   const now = clock.now();
-  const tokenHash = hashToken(token);
-  const [session] = await findSession(db, {
-    tokenHash,
+  const sessions = await selectLiveSessions(db, {
+    tokenHashes,
     renewBefore: new Date(now - RENEWAL_INTERVAL_MS),
     expiredBefore: new Date(now - SESSION_LIFETIME_MS),
   });
-  if (!session) throw new AppError('unauthenticated');
+  const sessionsByHash = new Map(sessions.map((session) => [session.tokenHash, session]));
+  return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
+}
 
-  if (session.needsRenewal) await db('sessions').where({ tokenHash }).update({ lastUsedAt: now });
-  return { userId: session.userId, tokenHash };
+/** Creates the function that returns a token's `{ userId, tokenHash }` or throws `unauthenticated`. */
+export function createTokenAuthenticator({ db, clock }) {
+  // Requests that arrive together share one query. Nothing is cached, so a sign-out is immediate.
+  const sessionLoader = new DataLoader(
+    (tokenHashes) => findLiveSessions({ db, clock }, tokenHashes),
+    {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    },
+  );
+
+  return async function authenticateToken(token) {
+    const session = token && (await sessionLoader.load(hashToken(token)));
+    if (!session) throw new AppError('unauthenticated');
+
+    if (session.needsRenewal) {
+      await db('sessions')
+        .where({ tokenHash: session.tokenHash })
+        .update({ lastUsedAt: clock.now() });
+    }
+    return session;
+  };
 }
 
 export async function deleteSession({ db, publishEvent }, { actorId, tokenHash }) {

@@ -19,23 +19,25 @@ const selectNearby = prepareStatement(`
     order by distance_km, id
     limit :limit
   )
-  select details.*, distance_km
-  from page, lateral (
-    select id, name, description, center_lat, center_lng, radius_km, town, join_mode, member_count,
-      created_by, ${buildIsoTimestampSql('created_at')} as created_at,
-      (select count(*) from posts
-        where community_id = page.id and kind = 'job' and is_listed) as open_job_count,
-      (select json_object_agg(community_id, json_build_object('role', role, 'status', status))
-        from memberships where user_id = :actorId) -> id::text as membership
-    from communities where id = page.id
-    limit 1
-  ) details
-  order by distance_km, page.id`);
+  select coalesce(json_agg((
+    select to_json(details) from (
+      select id, name, description, town, center_lat as "centerLat", center_lng as "centerLng",
+        radius_km as "radiusKm", join_mode as "joinMode", member_count as "memberCount",
+        created_by as "createdBy", ${buildIsoTimestampSql('created_at')} as "createdAt",
+        distance_km as "distanceKm",
+        (select count(*) from posts
+          where community_id = page.id and kind = 'job' and is_listed) as "openJobCount",
+        (select jsonb_object_agg(community_id, jsonb_build_object('role', role, 'status', status))
+          from memberships where user_id = :actorId) -> id::text as membership
+      from communities where id = page.id
+    ) details
+  ) order by distance_km, id), '[]') as communities
+  from page`);
 
 /** Lists each community whose area touches the search circle, nearest centre first. */
 export async function listNearbyCommunities({ db }, { actorId, lat, lng, radius, cursor, limit }) {
   const [afterDistanceKm, afterId] = cursor ?? [-1, MIN_ID];
-  const rows = await selectNearby(db, {
+  const [{ communities }] = await selectNearby(db, {
     ...getBoundingBox({ lat, lng }, radius + RADIUS_KM_LIMITS.max),
     actorId,
     lat,
@@ -45,5 +47,5 @@ export async function listNearbyCommunities({ db }, { actorId, lat, lng, radius,
     afterId,
     limit: limit + 1,
   });
-  return buildPage(rows, limit, (community) => [community.distanceKm, community.id]);
+  return buildPage(communities, limit, (community) => [community.distanceKm, community.id]);
 }

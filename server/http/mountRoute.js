@@ -2,7 +2,6 @@ import { MAX_BODY_BYTES } from '@manita/rules/limits.js';
 import { idSchema, parseInput } from '@manita/rules/validation.js';
 import express from 'express';
 import { z } from 'zod';
-import { authenticateToken } from '../auth/sessions.js';
 
 const pathParametersSchema = z.object({}).catchall(idSchema);
 const parseJsonBody = express.json({ limit: MAX_BODY_BYTES });
@@ -31,7 +30,7 @@ export function mountRoute(app, context, route) {
     if (route.isPublic) {
       await context.consumeRateLimit('anonymous', request.ip);
     } else {
-      request.session = await authenticateToken(context, getBearerToken(request));
+      request.session = await context.authenticateToken(getBearerToken(request));
       const { userId } = request.session;
       await context.consumeRateLimit(route.method === 'get' ? 'read' : 'write', userId);
       if (route.rateLimit) await context.consumeRateLimit(route.rateLimit, userId);

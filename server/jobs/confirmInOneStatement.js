@@ -38,8 +38,9 @@ export async function confirmInOneStatement(context, { actorId, postId }) {
   });
   if (!row) return null;
 
-  const { activityId, isHelperOverdue, ...postRow } = row;
-  const job = toPostView(postRow);
+  const { activityId, isHelperOverdue, transactionId } = row;
+  // The view's own subquery cannot see a row that the same statement inserts.
+  const job = Object.assign(toPostView(row), { transactionId });
   publishEvent({ type: 'activity.new', userIds: [job.helperId], id: activityId });
   publishEvent({ type: 'data.changed', userIds: [actorId] });
   if (isHelperOverdue)

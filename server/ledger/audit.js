@@ -94,7 +94,10 @@ export function auditLedger(db) {
   async function runChecks(transaction) {
     const results = [];
     for (const { name, description, sql } of CHECKS) {
-      const { rows } = await transaction.raw(`${sql} limit ${MAX_VIOLATIONS_PER_CHECK}`);
+      // A plain LIMIT would make the planner expect early matches and pick quadratic joins.
+      const { rows } = await transaction.raw(`
+        with violations as materialized (${sql})
+        select * from violations limit ${MAX_VIOLATIONS_PER_CHECK}`);
       results.push({ name, description, violations: rows });
     }
     return results;

@@ -13,19 +13,20 @@ const SIGNS_BY_DIRECTION = { all: 0, earned: 1, spent: -1 };
 
 // One statement, so that the balance and the entries come from the same snapshot.
 const selectWallet = prepareStatement(`
-  select balance, held, entries.*
-  from accounts
-  left join lateral (
-    select transaction_id as id, entry_number, hours, balance_after, kind, type,
-      ${buildIsoTimestampSql('created_at')} as created_at,
-      ${buildPersonSql('counterpart_id')} as counterpart,
-      ${buildPostReferenceSql('post_id')} as post
-    from ledger_entries
-    where user_id = accounts.user_id and entry_number < :beforeEntryNumber and hours * :sign >= 0
-    order by entry_number desc
-    limit :limit
-  ) entries on true
-  where user_id = :actorId`);
+  select balance, held, (
+    select coalesce(json_agg(page), '[]') from (
+      select transaction_id as id, entry_number as "entryNumber", hours, kind, type,
+        balance_after as "balanceAfter",
+        ${buildIsoTimestampSql('created_at')} as "createdAt",
+        ${buildPersonSql('counterpart_id')} as counterpart,
+        ${buildPostReferenceSql('post_id')} as post
+      from ledger_entries
+      where user_id = accounts.user_id and entry_number < :beforeEntryNumber and hours * :sign >= 0
+      order by entry_number desc
+      limit :limit
+    ) page
+  ) as entries
+  from accounts where user_id = :actorId`);
 
 const selectChartPoints = prepareStatement(`
   select ${buildIsoTimestampSql('created_at')} as created_at, balance_after as balance
@@ -36,11 +37,9 @@ const selectChartPoints = prepareStatement(`
 export async function getWallet({ db }, { actorId, direction = 'all', cursor, limit }) {
   const [beforeEntryNumber] = cursor ?? [MAX_ENTRY_NUMBER];
   const sign = SIGNS_BY_DIRECTION[direction];
-  const rows = await selectWallet(db, { actorId, beforeEntryNumber, sign, limit: limit + 1 });
-
-  const entries = rows.filter((row) => row.id).map(({ balance, held, ...entry }) => entry);
-  const page = buildPage(entries, limit, (entry) => [entry.entryNumber]);
-  return { balance: rows[0].balance, held: rows[0].held, ...page };
+  const parameters = { actorId, beforeEntryNumber, sign, limit: limit + 1 };
+  const [{ balance, held, entries }] = await selectWallet(db, parameters);
+  return { balance, held, ...buildPage(entries, limit, (entry) => [entry.entryNumber]) };
 }
 
 /** Returns evenly spaced entry numbers that include the first and the last. */

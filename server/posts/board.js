@@ -23,20 +23,21 @@ function buildSectionSql({ isSkillMatch, kindCondition }) {
 
 function prepareBoardStatement(kindCondition) {
   return prepareStatement(`
-    select join_mode, is_member, page.*
-    from (${READ_ACCESS_SQL} limit 1) access
-    cross join (select skill_keys as own_keys from users where id = :actorId) viewer
-    left join lateral (
-      select ${POST_SUMMARY_SQL}, is_skill_match,
-        case when is_member then place_text end as place_text
-      from (
-        ${buildSectionSql({ isSkillMatch: true, kindCondition })}
-        union all
-        ${buildSectionSql({ isSkillMatch: false, kindCondition })}
-        order by is_skill_match desc, created_at desc, id desc
-        limit :limit
-      ) posts
-    ) page on true`);
+    select join_mode, is_member, (
+      select coalesce(json_agg(page), '[]') from (
+        select ${POST_SUMMARY_SQL}, is_skill_match as "isSkillMatch",
+          case when is_member then place_text end as "placeText"
+        from (
+          ${buildSectionSql({ isSkillMatch: true, kindCondition })}
+          union all
+          ${buildSectionSql({ isSkillMatch: false, kindCondition })}
+          order by is_skill_match desc, created_at desc, id desc
+          limit :limit
+        ) posts
+      ) page
+    ) as posts
+    from (${READ_ACCESS_SQL} limit 1) access,
+      (select skill_keys as own_keys from users where id = :actorId) viewer`);
 }
 
 const selectOneKind = prepareBoardStatement('kind = :kind');
@@ -46,7 +47,7 @@ const selectAllKinds = prepareBoardStatement('true');
 export async function listBoard({ db }, { actorId, communityId, kind, q, skill, cursor, limit }) {
   const [isInMatches, beforeTime, beforeId] = cursor ?? FIRST_PAGE_CURSOR;
   const selectBoard = kind ? selectOneKind : selectAllKinds;
-  const rows = await selectBoard(db, {
+  const [board] = await selectBoard(db, {
     actorId,
     communityId,
     kind,
@@ -57,8 +58,6 @@ export async function listBoard({ db }, { actorId, communityId, kind, q, skill, 
     beforeId,
     limit: limit + 1,
   });
-  requireReadAccess(rows[0]);
-
-  const posts = rows.filter((row) => row.id).map(({ joinMode, isMember, ...post }) => post);
-  return buildPage(posts, limit, (post) => [post.isSkillMatch, post.createdAt, post.id]);
+  requireReadAccess(board);
+  return buildPage(board.posts, limit, (post) => [post.isSkillMatch, post.createdAt, post.id]);
 }

@@ -1,13 +1,14 @@
 import { buildIsoTimestampSql } from '../db/timestampSql.js';
 import { buildPersonSql } from '../members/personSql.js';
 
-/** The columns of `posts` that anyone who can read the board may see. */
+/** What anyone who can read the board may see. The aliases are JSON keys, hence camelCase. */
 export const POST_SUMMARY_SQL = `
-  posts.id, posts.community_id, author_id, kind, posts.status, title, posts.description, skills,
-  est_hours, credits, category, capacity, booked_count, item_mode, photos,
-  ${buildIsoTimestampSql('starts_at')} as starts_at,
-  ${buildIsoTimestampSql('ends_at')} as ends_at,
-  ${buildIsoTimestampSql('posts.created_at')} as created_at,
+  posts.id, posts.community_id as "communityId", author_id as "authorId", kind, posts.status, title,
+  posts.description, skills, est_hours as "estHours", credits, category, capacity,
+  booked_count as "bookedCount", item_mode as "itemMode", photos,
+  ${buildIsoTimestampSql('starts_at')} as "startsAt",
+  ${buildIsoTimestampSql('ends_at')} as "endsAt",
+  ${buildIsoTimestampSql('posts.created_at')} as "createdAt",
   ${buildPersonSql('author_id')} as author`;
 
 /** Returns the SQL for a post's `{ id, title }`, or null for no id. */

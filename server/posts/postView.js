@@ -6,6 +6,23 @@ import { POST_SUMMARY_SQL } from './postSql.js';
 
 const IS_PARTY_SQL = 'coalesce(:actorId in (author_id, helper_id, reserved_for_id), false)';
 
+const PUBLIC_FIELDS_SQL = `
+  select ${POST_SUMMARY_SQL},
+    removed_at is not null as "isRemoved",
+    case when role is not null or author_id = :actorId then place_text end as "placeText",
+    json_build_object('id', communities.id, 'name', name, 'joinMode', join_mode) as community,
+    json_build_object(
+      'isMember', role is not null,
+      'isAdmin', role is not distinct from 'admin',
+      'isParty', ${IS_PARTY_SQL},
+      'isInvited', invited_user_id is not distinct from :actorId,
+      'applicationState', (select state from job_assignments
+        where author_id <> :actorId and post_id = posts.id and job_assignments.helper_id = :actorId),
+      'bookingStatus', (select bookings.status from bookings
+        where kind = 'experience' and post_id = posts.id and bookings.user_id = :actorId
+        order by bookings.status = 'cancelled' limit 1)
+    ) as viewer`;
+
 const RESTRICTED_FIELDS_SQL = `json_build_object(
   'helperId', helper_id,
   'helper', ${buildPersonSql('helper_id')},
@@ -36,21 +53,7 @@ const RESTRICTED_FIELDS_SQL = `json_build_object(
 /** Returns the SQL that selects the rows of `postsRelation` as `toPostView` takes them. */
 export function buildPostViewSql(postsRelation) {
   return `
-  select ${POST_SUMMARY_SQL},
-    removed_at is not null as is_removed,
-    case when role is not null or author_id = :actorId then place_text end as place_text,
-    json_build_object('id', communities.id, 'name', name, 'joinMode', join_mode) as community,
-    json_build_object(
-      'isMember', role is not null,
-      'isAdmin', role is not distinct from 'admin',
-      'isParty', ${IS_PARTY_SQL},
-      'isInvited', invited_user_id is not distinct from :actorId,
-      'applicationState', (select state from job_assignments
-        where author_id <> :actorId and post_id = posts.id and job_assignments.helper_id = :actorId),
-      'bookingStatus', (select bookings.status from bookings
-        where kind = 'experience' and post_id = posts.id and bookings.user_id = :actorId
-        order by bookings.status = 'cancelled' limit 1)
-    ) as viewer,
+  select (select to_json(fields) from (${PUBLIC_FIELDS_SQL}) fields) as public_fields,
     case when ${IS_PARTY_SQL} or role = 'admin' then ${RESTRICTED_FIELDS_SQL} end as restricted_fields
   from ${postsRelation} posts
   join communities on communities.id = posts.community_id
@@ -59,12 +62,12 @@ export function buildPostViewSql(postsRelation) {
 }
 
 /** Checks that the viewer may read the post. Its parties and guests always can. */
-export function toPostView({ restrictedFields, ...post }) {
+export function toPostView({ publicFields: post, restrictedFields }) {
   const { isMember, isAdmin, isParty, bookingStatus } = post.viewer;
   if (!isParty && !isAdmin && !bookingStatus) {
     const { joinMode } = post.community;
     if (!canReadCommunity({ joinMode, isMember })) throw new AppError('membership_required');
     if (post.isRemoved) throw new AppError('not_found');
   }
-  return { ...restrictedFields, ...post };
+  return Object.assign(post, restrictedFields);
 }

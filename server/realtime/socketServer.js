@@ -3,7 +3,6 @@ import { AppError, ERROR_STATUSES } from '@manita/rules/errors.js';
 import { MAX_FRAME_BYTES } from '@manita/rules/limits.js';
 import { SOCKET_PATH, SOCKET_PROTOCOL } from '@manita/rules/socket.js';
 import { WebSocketServer } from 'ws';
-import { authenticateToken } from '../auth/sessions.js';
 import { toAppError } from '../http/errorReplies.js';
 import { handleFrame } from './handleFrame.js';
 import { sendFrame } from './socketRegistry.js';
@@ -15,7 +14,7 @@ async function authenticateUpgrade(context, request) {
   const [protocol, token] = (request.headers['sec-websocket-protocol'] ?? '').split(/\s*,\s*/);
   if (protocol !== SOCKET_PROTOCOL) throw new AppError('unauthenticated');
 
-  const session = await authenticateToken(context, token);
+  const session = await context.authenticateToken(token);
   await context.consumeRateLimit('write', session.userId);
   return session;
 }

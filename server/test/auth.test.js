@@ -10,7 +10,7 @@ import { sendConcurrently } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 
 const backend = await startTestBackend();
-const visitor = createApiClient(backend.url);
+const visitor = createApiClient(backend);
 const postIdToken = (idToken) => visitor.request('post', '/auth/google', { idToken });
 
 test('the first sign-in creates a user with an incomplete profile and no push token', async () => {

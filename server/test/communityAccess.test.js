@@ -11,7 +11,7 @@ const SIGNED_IN = ['outsider', 'pending', 'removed', 'member', 'admin', 'foreign
 const MEMBERS = ['member', 'admin'];
 const ADMIN = ['admin'];
 
-const users = { visitor: createApiClient(backend.url) };
+const users = { visitor: createApiClient(backend) };
 for (const name of [...SIGNED_IN, 'coAdmin']) users[name] = await backend.createMember(name);
 await createCommunity(users.foreignAdmin);
 

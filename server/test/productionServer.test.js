@@ -52,7 +52,7 @@ test('a token from the local provider is refused', async (testContext) => {
   const { url } = await startProductionServer(testContext);
   const idToken = await backend.idTokenFor('ana');
   assertError(
-    await createApiClient(url).request('post', '/auth/google', { idToken }),
+    await createApiClient({ url }).request('post', '/auth/google', { idToken }),
     'unauthenticated',
   );
 });
@@ -78,7 +78,7 @@ test('the server recovers after losing every database connection', async (testCo
   const databaseUrl = new URL(backend.databaseUrl);
   databaseUrl.searchParams.set('application_name', 'interrupted');
   const { url } = await startProductionServer(testContext, databaseUrl.href);
-  const client = createApiClient(url);
+  const client = createApiClient({ url });
   await sendConcurrently(10, () => client.get('/health'));
 
   await backend.db.raw(`
@@ -96,6 +96,6 @@ test('three processes can start at once on an empty database', async (testContex
   testContext.after(() => dropDatabase(databaseUrl));
 
   for (const { url } of await Promise.all(startups)) {
-    assert.deepEqual(await createApiClient(url).get('/health'), { status: 'ok' });
+    assert.deepEqual(await createApiClient({ url }).get('/health'), { status: 'ok' });
   }
 });

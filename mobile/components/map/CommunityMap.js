@@ -1,7 +1,8 @@
+import { estimateDistanceKm } from '@manita/rules/coordinates.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createClusterIndex, listClusters } from '../../utils/clusters.js';
-import { estimateDistanceKm, toPublicPosition } from '../../utils/positions.js';
+import { toPublicPosition } from '../../utils/positions.js';
 import Chip from '../common/Chip.js';
 import CommunityCard from '../communities/CommunityCard.js';
 import MapFrame from './MapFrame.js';
