@@ -25,6 +25,7 @@ export function buildAppConfig(appDirectory) {
     version: '1.0.0',
     platforms: ['ios', 'android'],
     scheme: [...new Set(['manita', ...redirectSchemes])],
+    updates: { enabled: false },
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     backgroundColor: colors.page,
