@@ -1,8 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { MIN_TOUCH_SIZE } from '@manita/mobile/styles/theme.js';
 import { expect } from '@playwright/test';
 import { defineSceneTests } from './screens/defineSceneTests.js';
-
-const MIN_TOUCH_SIZE = 44;
 
 function listSmallTargets(elements, minSize) {
   return elements

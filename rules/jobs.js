@@ -9,7 +9,6 @@ export const NOTE_LIMITS = { max: 500, isMultiline: true };
 
 /** The work is done and the hours are not settled. */
 export const UNSETTLED_JOB_STATUSES = ['done_pending', 'disputed'];
-export const CURRENT_JOB_STATUSES = ['open', 'assigned', ...UNSETTLED_JOB_STATUSES];
 
 const optionalNoteSchema = createTextSchema(NOTE_LIMITS).default('');
 const requiredNoteSchema = createTextSchema({ ...NOTE_LIMITS, min: 1 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from './text.js';
 import { idSchema } from './validation.js';
 
-export const MESSAGE_LIMITS = { min: 1, max: 2000, isMultiline: true };
+const MESSAGE_LIMITS = { min: 1, max: 2000, isMultiline: true };
 
 export const messageSchema = z.object({
   id: idSchema,

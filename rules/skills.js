@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { SKILL_CATALOG } from './skillCatalog.js';
 import { createTextSchema, foldText } from './text.js';
 
-export const SKILL_LIMITS = { min: 1, max: 40 };
+const SKILL_LIMITS = { min: 1, max: 40 };
 export const MAX_SKILL_COUNT = 20;
 
 function listCatalogNames({ en, es, synonyms = [] }) {

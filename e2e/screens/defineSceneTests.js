@@ -1,17 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import { resolveProjectPath } from '@manita/dev/projectPath.js';
 import { loadSampleData } from '@manita/dev/sampleData/loadSampleData.js';
 import { expect } from '@playwright/test';
-import { createInstance } from 'i18next';
+import { createTranslator } from '../support/createTranslator.js';
 import { test } from '../support/fixtures.js';
 import { SCENES } from './scenes.js';
-
-async function createTranslator(language) {
-  const translation = JSON.parse(
-    await readFile(resolveProjectPath(`mobile/locales/${language}.json`)),
-  );
-  return createInstance().init({ lng: language, resources: { [language]: { translation } } });
-}
 
 const sceneTest = test.extend({
   timebanks: [async ({ backend }, use) => use(await loadSampleData(backend)), { scope: 'worker' }],

@@ -24,6 +24,7 @@ export const STATE_SCENES = [
   },
   {
     name: 'a bad connection',
+    breaksNetwork: true,
     async play({ phone, t, capture }) {
       const stalledRoutes = [];
       await phone.page.route('**/jobs?*', (route) => stalledRoutes.push(route));

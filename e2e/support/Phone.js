@@ -5,6 +5,7 @@ const CONTROL_ROLES = ['button', 'tab', 'radio', 'link', 'switch'];
 /** One person's app in a browser page, driven by what they can see. Counts their taps. */
 export class Phone {
   tapCount = 0;
+  beforeTap = null;
 
   constructor(page) {
     this.page = page;
@@ -29,6 +30,7 @@ export class Phone {
   }
 
   async tapLocator(locator) {
+    await this.beforeTap?.();
     this.tapCount += 1;
     await locator.and(this.page.locator(':not([aria-busy="true"])')).click();
   }

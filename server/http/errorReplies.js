@@ -1,7 +1,7 @@
 import { AppError, ERROR_STATUSES } from '@manita/rules/errors.js';
 
-// Socket errors, and the SQLSTATE classes for connection failure, resource limits and shutdown.
-const OUTAGE_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P..)$/;
+// The SQLSTATE classes for connection failure, resource limits and shutdown.
+const OUTAGE_ERROR_CODE = /^(08...|53...|57P..)$/;
 
 // pg and Knex give these errors no code.
 const OUTAGE_MESSAGE = /Connection terminated|is not queryable|Timeout acquiring a connection/;
@@ -14,7 +14,10 @@ export function toAppError(error, logger) {
   if (error.status >= 400 && error.status < 500) return new AppError('bad_request');
 
   logger.error({ err: error }, 'operation failed');
-  const isOutage = OUTAGE_ERROR_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
+  // Node wraps the failures for a host with several addresses in an AggregateError.
+  const isSocketError = Boolean((error.errors?.[0] ?? error).syscall);
+  const isOutage =
+    isSocketError || OUTAGE_ERROR_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
   return new AppError(isOutage ? 'unavailable' : 'internal_error');
 }
 
