@@ -105,7 +105,7 @@ test('hours that are not a quarter are refused with the nearest steps', async ({
   await phone.tap('Ask for help', 'Walk my dog');
   await phone.fill({ 'Estimated hours': '2,30' });
   await phone.tap('Publish');
-  await phone.expectText('Use quarter-hours: 2.25 or 2.5', 'Check the fields marked in red');
+  await phone.expectText('Use quarter-hours: 2.25 or 2.5', 'Check the marked fields');
 });
 
 test('an author edits an open job and then cancels it', async ({ backend, openPhone }) => {

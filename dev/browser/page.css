@@ -19,3 +19,8 @@ body {
     12px PlusJakartaSans_600SemiBold,
     sans-serif;
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -34,6 +34,7 @@ function createPost(state, { user, body }) {
     skills: [],
     photos: [],
     applications: [],
+    applicants: [],
     guestIds: [],
     bookedCount: 0,
     paidHours: null,

@@ -31,6 +31,18 @@ async function addJobs({ story, cast, community }) {
   await techie.post(`/jobs/${disputedJob.id}/answer`, { answer: story.disputeAnswer });
 }
 
+/** Takes the musician to −4, with one job that they cannot afford and one that is overdue. */
+async function addDebts({ story, cast, community }) {
+  const addJob = (titleKey, options) =>
+    createJob(community, { author: cast.musician, title: story.jobTitles[titleKey], ...options });
+  await addJob('large', { helper: cast.handy, status: 'completed', hours: 4 });
+  await addJob('unaffordable', { helper: cast.coAdmin, status: 'done_pending' });
+
+  const dispute = { reason: story.overdueDispute.reason, hours: 1 };
+  const { id } = await addJob('overdue', { helper: cast.techie, status: 'disputed', dispute });
+  await cast.coAdmin.post(`/jobs/${id}/resolve`, { hours: 1.5, note: story.overdueDispute.ruling });
+}
+
 async function addExperience({ story, cast, community }) {
   const startsAt = new Date(Date.now() + 9 * DAY_MS);
   startsAt.setHours(11, 0, 0, 0);
@@ -64,6 +76,7 @@ async function addChat(backend, { story, cast: { founder, handy } }) {
 export async function addCurrentActivity(backend, timebank) {
   const { story, cast, community, lastPaidJob } = timebank;
   await addJobs(timebank);
+  await addDebts(timebank);
   await addExperience(timebank);
   await addItem(timebank);
   await addChat(backend, timebank);

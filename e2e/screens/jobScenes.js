@@ -35,6 +35,27 @@ export const JOB_SCENES = [
     },
   },
   {
+    name: 'running short of hours',
+    role: 'musician',
+    async play({ phone, t, story, capture }) {
+      await phone.tapRow(story.jobTitles.overdue);
+      await capture('progress-overdue');
+      await phone.tap(t('common.back'));
+      await phone.tapRow(story.jobTitles.unaffordable);
+      await phone.tap(t('progress.confirm'), t('progress.pay', { hours: 2 }));
+      await phone.expectText(t('progress.earnTitle'));
+      await capture('sheet-not-enough-credits');
+      await phone.tap(
+        t('common.close'),
+        t('common.back'),
+        t('jobs.myJobs'),
+        t('myJobs.periods.past'),
+      );
+      await phone.tapRow(story.jobTitles.large);
+      await capture('progress-completed');
+    },
+  },
+  {
     name: 'the composer',
     async play({ phone, t, capture }) {
       await phone.tap(t('jobs.askForHelp'));

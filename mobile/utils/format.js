@@ -51,5 +51,5 @@ export function formatSkills(skills) {
 }
 
 export function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join('\u00a0· ');
 }

@@ -3,13 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, shadows, spacing } from '../../styles/theme.js';
 
 /** The sticky bar that holds a screen's main action. */
-export default function ActionBar({ children }) {
+export default function ActionBar({ isAboveTabBar = false, children }) {
   const insets = useSafeAreaInsets();
-  return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      {children}
-    </View>
-  );
+  const paddingBottom = Math.max(isAboveTabBar ? 0 : insets.bottom, spacing.md);
+  return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

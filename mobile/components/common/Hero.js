@@ -6,6 +6,7 @@ import AppText from './AppText.js';
 
 /** The navy gradient card. `figures` is a list of `{ label, value }`. */
 export default function Hero({
+  leading,
   label,
   title,
   titleVariant = 'title',
@@ -17,6 +18,7 @@ export default function Hero({
     <View style={styles.shadow}>
       <LinearGradient colors={navyGradient} start={[0, 0]} end={[1, 1]} style={styles.hero}>
         <View style={styles.disc} />
+        {leading}
         <View style={layout.tightStack}>
           {Boolean(label) && (
             <AppText variant="label" color={colors.goldOnNavy}>

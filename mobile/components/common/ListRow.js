@@ -18,6 +18,7 @@ export default function ListRow({
   subtitleLineCount = 4,
   trailing,
   onPress,
+  hasChevron = Boolean(onPress),
   isCard = false,
 }) {
   const Container = onPress ? Touchable : View;
@@ -35,7 +36,7 @@ export default function ListRow({
           </AppText>
         )}
       </View>
-      {trailing || (onPress && <Icon name="chevron-forward" size={16} color={colors.muted} />)}
+      {trailing || (hasChevron && <Icon name="chevron-forward" size={16} color={colors.muted} />)}
     </Container>
   );
 }

@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { layout } from '../../styles/layout.js';
-import { colors } from '../../styles/theme.js';
 import Touchable from '../common/Touchable.js';
 import CommunitySummary from './CommunitySummary.js';
 
-export default function CommunityCard({ community, isHighlighted = false }) {
+export default function CommunityCard({ community, onNavigate }) {
   const navigation = useNavigation();
+
+  function openCommunity() {
+    onNavigate?.();
+    navigation.navigate('CommunityDetail', { communityId: community.id });
+  }
+
   return (
-    <Touchable
-      onPress={() => navigation.navigate('CommunityDetail', { communityId: community.id })}
-      style={[layout.card, isHighlighted && styles.highlighted]}
-    >
+    <Touchable onPress={openCommunity} style={layout.card}>
       <CommunitySummary community={community} />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ highlighted: { borderWidth: 2, borderColor: colors.gold } });

@@ -28,6 +28,7 @@ export default function CommunityPeople({ community, isMember }) {
     <Card>
       <ListRow
         icon="people"
+        subtitleLineCount={2}
         title={t('community.memberCount', { count: memberCount })}
         subtitle={members.data?.nextCursor ? `${memberNames}…` : memberNames}
         onPress={canRead ? () => navigation.navigate('Members', { communityId }) : undefined}

@@ -32,6 +32,7 @@ export default function MemberCard({ communityId, member, viewerRole, children }
         <View style={layout.fill}>
           <PersonRow
             person={member}
+            hasChevron={!canManage}
             subtitle={joinDetails(
               member.role === 'admin' && t('members.admin'),
               formatSkills(member.skills),

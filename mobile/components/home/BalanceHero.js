@@ -15,20 +15,22 @@ export default function BalanceHero({ home, communityId }) {
       titleVariant="display"
       subtitle={t('wallet.spendable', { count: home.spendable })}
     >
-      <ButtonRow>
-        {communityId && (
+      {(communityId !== undefined || home.entryCount > 0) && (
+        <ButtonRow>
+          {communityId && (
+            <Button
+              label={t('jobs.askForHelp')}
+              variant="gold"
+              onPress={() => navigation.navigate('PostComposer', { communityId })}
+            />
+          )}
           <Button
-            label={t('jobs.askForHelp')}
-            variant="gold"
-            onPress={() => navigation.navigate('PostComposer', { communityId })}
+            label={t('jobs.myJobs')}
+            variant="onNavy"
+            onPress={() => navigation.navigate('MyJobs')}
           />
-        )}
-        <Button
-          label={t('jobs.myJobs')}
-          variant="onNavy"
-          onPress={() => navigation.navigate('MyJobs')}
-        />
-      </ButtonRow>
+        </ButtonRow>
+      )}
     </Hero>
   );
 }

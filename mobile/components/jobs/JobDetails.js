@@ -57,7 +57,9 @@ export default function JobDetails({ post: job }) {
         <Notice text={t('jobs.payCap', { hours: getMaxClaimableHours(job) })} />
       )}
       <PaymentWarning job={job} />
-      {isOpen && job.applicants && <Applicants job={job} isAuthor={isAuthor} />}
+      {isOpen && (isAuthor || job.applicants?.length > 0) && (
+        <Applicants job={job} isAuthor={isAuthor} />
+      )}
       {!isAuthor && job.viewer.isMember && <MessageButton userId={job.authorId} />}
     </>
   );

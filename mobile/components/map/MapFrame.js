@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { platform } from '../../services/platform.js';
 import { colors, radii, spacing } from '../../styles/theme.js';
 
-const MAP_HEIGHT = 260;
+const MAX_HEIGHT = 280;
+
+// Dragging the map does not scroll the screen, so it must leave room around it.
+const MAX_WINDOW_SHARE = 0.33;
 
 export default function MapFrame({ children, ...mapProps }) {
   const { t } = useTranslation();
+  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * MAX_WINDOW_SHARE);
   return (
-    <View role="group" aria-label={t('map.label')} style={styles.frame}>
+    <View role="group" aria-label={t('map.label')} style={[styles.frame, { height }]}>
       <platform.MapView {...mapProps} />
       <View style={styles.overlay}>{children}</View>
     </View>
@@ -17,7 +21,6 @@ export default function MapFrame({ children, ...mapProps }) {
 
 const styles = StyleSheet.create({
   frame: {
-    height: MAP_HEIGHT,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,

@@ -24,7 +24,7 @@ function WalletSummary({ summary }) {
         title={formatSignedHours(balance)}
         titleVariant="display"
         subtitle={t('wallet.spendable', { count: spendable })}
-        figures={figures}
+        figures={FIGURE_NAMES.some((name) => summary[name] > 0) && figures}
       >
         <BalanceGauge balance={balance} />
       </Hero>

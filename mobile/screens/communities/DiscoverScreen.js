@@ -3,9 +3,11 @@ import { PAGE_LIMITS } from '@manita/rules/limits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildNearbyUrl } from '../../api/communityApi.js';
+import ActionBar from '../../components/common/ActionBar.js';
 import Button from '../../components/common/Button.js';
 import EmptyState from '../../components/common/EmptyState.js';
 import IconButton from '../../components/common/IconButton.js';
+import Notice from '../../components/common/Notice.js';
 import PagedList from '../../components/common/PagedList.js';
 import Screen from '../../components/common/Screen.js';
 import SectionHeading from '../../components/common/SectionHeading.js';
@@ -55,9 +57,7 @@ export default function DiscoverScreen({ navigation }) {
   );
 
   const empty = center ? (
-    <EmptyState icon="flag" tone="gold" title={t('discover.emptyTitle', { km: radiusKm })}>
-      <Button label={t('discover.beTheFirst')} onPress={startCommunity} />
-    </EmptyState>
+    <Notice tone="gold" title={t('discover.emptyTitle', { km: radiusKm })} />
   ) : (
     <EmptyState icon="compass" title={t('discover.whereTitle')} text={t('discover.whereText')}>
       <Button
@@ -69,6 +69,12 @@ export default function DiscoverScreen({ navigation }) {
     </EmptyState>
   );
 
+  const footer = query.data?.items.length === 0 && (
+    <ActionBar isAboveTabBar>
+      <Button label={t('discover.beTheFirst')} onPress={startCommunity} />
+    </ActionBar>
+  );
+
   const actions = (
     <>
       {center && <IconButton icon="locate" label={t('places.useMyLocation')} onPress={locate} />}
@@ -77,7 +83,7 @@ export default function DiscoverScreen({ navigation }) {
   );
 
   return (
-    <Screen isRoot title={t('tabs.Discover')} actions={actions}>
+    <Screen isRoot title={t('tabs.Discover')} actions={actions} footer={footer}>
       <PagedList
         query={query}
         header={header}

@@ -5,6 +5,7 @@ import { ACTIVITY_URL } from '../../api/accountApi.js';
 import { buildCommunityUrl } from '../../api/communityApi.js';
 import { buildBoardUrl } from '../../api/postApi.js';
 import Button from '../../components/common/Button.js';
+import Card from '../../components/common/Card.js';
 import EmptyState from '../../components/common/EmptyState.js';
 import IconButton from '../../components/common/IconButton.js';
 import PagedList from '../../components/common/PagedList.js';
@@ -26,19 +27,19 @@ function NoCommunityPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState icon="people" title={t('home.noCommunityTitle')} text={t('home.noCommunityText')}>
+    <Card icon="people" title={t('home.noCommunityTitle')} subtitle={t('home.noCommunityText')}>
       <Button
         label={t('community.find')}
-        icon="compass-outline"
+
         onPress={() => navigation.navigate('Discover')}
       />
       <Button
         label={t('community.start')}
-        icon="add"
+
         variant="secondary"
         onPress={() => navigation.navigate('CreateCommunity')}
       />
-    </EmptyState>
+    </Card>
   );
 }
 
