@@ -3,8 +3,19 @@ import { z } from 'zod';
 export const EARTH_RADIUS_KM = 6371;
 export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+// About 10 cm. Without rounding, a value such as 1e-200 underflows in PostgreSQL's trigonometry.
+const MAX_DECIMAL_COUNT = 6;
+
+function createDegreesSchema(maxDegrees) {
+  return z
+    .number()
+    .min(-maxDegrees)
+    .max(maxDegrees)
+    .overwrite((degrees) => roundCoordinate(degrees, MAX_DECIMAL_COUNT));
+}
+
+export const latitudeSchema = createDegreesSchema(90);
+export const longitudeSchema = createDegreesSchema(180);
 
 export function toRadians(degrees) {
   return (degrees * Math.PI) / 180;

@@ -2,7 +2,7 @@ import { AppError, createFieldError } from './errors.js';
 import { getConcessionHours, getMaxClaimableHours } from './jobs.js';
 
 /** An application in another state (`withdrawn`, `released`) has ended. */
-export const STANDING_APPLICATION_STATES = ['applied', 'chosen', 'declined'];
+export const ACTIVE_APPLICATION_STATES = ['applied', 'chosen', 'declined'];
 
 function findApplicationState(job, userId) {
   return job.applications.find((application) => application.helperId === userId)?.state;
@@ -34,7 +34,7 @@ export const JOB_ACTIONS = {
       if (!actor.isMember) throw new AppError('membership_required');
     },
     isRepeat: ({ job, actor }) =>
-      STANDING_APPLICATION_STATES.includes(findApplicationState(job, actor.id)),
+      ACTIVE_APPLICATION_STATES.includes(findApplicationState(job, actor.id)),
   },
   withdraw: {
     from: ['open', 'assigned'],

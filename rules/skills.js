@@ -18,7 +18,8 @@ const keysByFoldedName = new Map(
 
 /** Returns the value by which skills match: "gardening" and "Jardinería" share one key. */
 export function getSkillKey(skill) {
-  const foldedName = foldText(skill) || skill;
+  // Folding drops symbols, which are all that distinguishes C, C++ and C#.
+  const foldedName = foldText(skill) + /[+#]*$/.exec(skill)[0] || skill;
   return keysByFoldedName.get(foldedName) ?? foldedName;
 }
 

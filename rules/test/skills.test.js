@@ -24,3 +24,7 @@ test('the same skill in two languages is kept once', () => {
     '🎹',
   ]);
 });
+
+test('skills that differ only by a symbol are all kept', () => {
+  assert.deepEqual(skillsSchema.parse(['C++', 'C#', 'C']), ['C++', 'C#', 'C']);
+});

@@ -15,8 +15,8 @@ const selectActivities = prepareStatement(`
   limit :limit`);
 
 /**
- * Tells `userIds` what happened: in their activity list, and live on their sockets.
- * `type` is a key of `activity.types` in the translation files. The actor is never told.
+ * Notifies `userIds`, except the actor, through their activity list and their sockets.
+ * `type` is a key of `activity.types` in the translation files.
  */
 export async function recordActivity({ db, clock, publishEvent }, { userIds, ...activity }) {
   const recipientIds = [...new Set(userIds)].filter((userId) => userId !== activity.actorId);

@@ -7,11 +7,13 @@ import { getConversation } from './conversations.js';
 
 const MESSAGE_SQL = 'id, conversation_id, sender_id, body, sent_at, read_at, sequence_number';
 
-// The conversation's row lock makes sequence numbers follow commit order.
+// The conversation's row lock makes sequence numbers follow commit order. The sender's keeps a
+// message from being stored after account deletion has erased the others.
 const insertMessage = prepareStatement(`
   with conversation as (
     update conversations set last_message_at = :now
     where id = :conversationId and not exists (select from messages where id = :id)
+      and exists (select from users where id = :actorId and deleted_at is null for share)
     returning id
   )
   insert into messages (id, conversation_id, sender_id, recipient_id, body, sent_at)
@@ -53,7 +55,7 @@ export async function sendMessage(context, { actorId, id, conversationId, body }
   if (storedMessage?.senderId === actorId && storedMessage.conversationId === conversationId) {
     return { type: 'message.new', ...storedMessage };
   }
-  throw new AppError(refusalCode ?? 'id_conflict');
+  throw new AppError(storedMessage ? 'id_conflict' : (refusalCode ?? 'chat_not_allowed'));
 }
 
 export async function markConversationRead(context, { actorId, conversationId }) {

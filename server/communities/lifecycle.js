@@ -61,7 +61,7 @@ export function updateCommunity(rootContext, { actorId, communityId, ...changes 
   });
 }
 
-/** Takes a locked community off the map, and tells those whose requests were pending. */
+/** Closes a locked community, and notifies users with a pending request. */
 export async function markCommunityClosed(context, communityId) {
   const { db, clock } = context;
   const userIds = await db('memberships')

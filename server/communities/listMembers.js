@@ -5,10 +5,13 @@ import { READ_ACCESS_SQL, requireAdmin, requireReadAccess } from './guards.js';
 
 const selectReadAccess = prepareStatement(READ_ACCESS_SQL);
 
-const HAS_NO_EXCHANGE_SQL = `user_id not in (
-  select unnest(array[from_user_id, to_user_id]) from transactions where community_id = ?)`;
+// NOT IN would rescan the payments for each member once they outgrow work_mem.
+const HAS_NO_EXCHANGE_SQL = `user_id = any (array(
+  select user_id from memberships where community_id = :communityId
+  except
+  select unnest(array[from_user_id, to_user_id]) from transactions where community_id = :communityId))`;
 
-/** Lists admins, then members, each by seniority. Only admins see other statuses. */
+/** Lists admins, then members, each by `joinedAt`. Only admins see other statuses. */
 export async function listMembers(context, input) {
   const { actorId, communityId, q, status, withoutExchanges, cursor, limit } = input;
   const [access] = await selectReadAccess(context.db, { actorId, communityId });
@@ -26,7 +29,7 @@ export async function listMembers(context, input) {
     .orderBy(['role', 'joinedAt', 'userId'])
     .limit(limit + 1);
   if (status === 'pending') query.select('introduction', 'wasRemoved');
-  if (withoutExchanges) query.whereRaw(HAS_NO_EXCHANGE_SQL, [communityId]);
+  if (withoutExchanges) query.whereRaw(HAS_NO_EXCHANGE_SQL, { communityId });
   if (cursor) query.whereRaw('(role, joined_at, user_id) > (?, ?, ?)', cursor);
 
   return buildPage(await query, limit, (member) => [member.role, member.joinedAt, member.userId]);

@@ -1,7 +1,7 @@
 // Bounds the fan-out. Other members see the change when they next open the screen.
 const MAX_RECIPIENT_COUNT = 600;
 
-/** Tells the members' open apps to refetch, admins first. */
+/** Publishes `data.changed` to the active members, admins first. */
 export async function publishCommunityChange({ db, publishEvent }, communityId) {
   const userIds = await db('memberships')
     .where({ communityId, status: 'active' })

@@ -19,6 +19,7 @@ export function bookExperience(rootContext, { actorId, postId, id, expectedCredi
 
     const values = { id, postId, userId: actorId, createdAt: clock.now() };
     const { row: booking, isNew } = await insertIdempotently(db, 'bookings', values, 'userId');
+    if (booking.postId !== postId) throw new AppError('id_conflict');
     if (!isNew) return;
 
     const { authorId } = experience;

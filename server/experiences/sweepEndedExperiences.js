@@ -5,18 +5,8 @@ import { listBookingPayments } from './cancellations.js';
 
 const MAX_EXPERIENCES_PER_SWEEP = 5000;
 
-/** Returns false when no ended experience is left. */
-async function closeNextEndedExperience(context) {
-  const experience = await context
-    .db('posts')
-    .whereNull('closedAt')
-    .where('endsAt', '<=', context.clock.now())
-    .orderBy('endsAt')
-    .forNoKeyUpdate()
-    .skipLocked()
-    .first();
-  if (!experience) return false;
-
+/** Marks a locked experience as past, and makes its host's held hours spendable. */
+export async function closeEndedExperience(context, experience) {
   const userIds = [experience.authorId];
   const payments = await listBookingPayments(context, { postId: experience.id });
   // A correction locks the account before the hold, so this must too.
@@ -29,10 +19,24 @@ async function closeNextEndedExperience(context) {
   if (experience.bookedCount > 0) {
     await recordPostActivity(context, experience, { type: 'experience_ended', userIds });
   }
+}
+
+/** Returns false when no ended experience is left. */
+async function closeNextEndedExperience(context) {
+  const experience = await context
+    .db('posts')
+    .whereNull('closedAt')
+    .where('endsAt', '<=', context.clock.now())
+    .orderBy('endsAt')
+    .forNoKeyUpdate()
+    .skipLocked()
+    .first();
+  if (!experience) return false;
+
+  await closeEndedExperience(context, experience);
   return true;
 }
 
-/** Marks ended experiences as past, and makes their hosts' held hours spendable. */
 export async function sweepEndedExperiences(context) {
   for (let count = 0; count < MAX_EXPERIENCES_PER_SWEEP; count += 1) {
     if (!(await runTransaction(context, closeNextEndedExperience))) return;

@@ -1,10 +1,9 @@
-import { createFieldError } from '@manita/rules/errors.js';
 import { fetchNewestFirst } from '../db/pagination.js';
 import { runTransaction } from '../db/runTransaction.js';
-import { lockExistingUser } from '../members/guards.js';
+import { lockUserPair } from '../members/guards.js';
 import { queryFriendship } from './friendships.js';
 
-/** Ends applications and invitations between two users. A job under way is left to them. */
+/** Ends applications and invitations between two users. Assigned jobs keep their helper. */
 async function endApplicationsBetween({ db }, userIds) {
   const postIds = await db('posts')
     .whereIn('authorId', userIds)
@@ -24,9 +23,8 @@ async function endApplicationsBetween({ db }, userIds) {
 }
 
 export function blockMember(rootContext, { actorId, userId }) {
-  if (userId === actorId) throw createFieldError('userId', 'invalid');
   return runTransaction(rootContext, async (context) => {
-    await lockExistingUser(context, userId);
+    await lockUserPair(context, { actorId, userId });
     await context
       .db('blocks')
       .insert({ blockerId: actorId, blockedId: userId, createdAt: context.clock.now() })

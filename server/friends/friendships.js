@@ -1,9 +1,9 @@
-import { AppError, createFieldError } from '@manita/rules/errors.js';
+import { AppError } from '@manita/rules/errors.js';
 import { recordActivity } from '../activity/activities.js';
 import { fetchNewestFirst } from '../db/pagination.js';
 import { prepareStatement } from '../db/prepareStatement.js';
 import { runTransaction } from '../db/runTransaction.js';
-import { lockExistingUser, requireNotBlocked } from '../members/guards.js';
+import { lockUserPair, requireNotBlocked } from '../members/guards.js';
 
 // Returns no row for a repeated request. A request that crosses a pending one accepts it.
 const upsertRequest = prepareStatement(`
@@ -30,9 +30,8 @@ export function queryFriendship({ db }, userId, otherUserId) {
 
 /** Sends a friend request, or accepts the one that `userId` has sent. */
 export function requestFriendship(rootContext, { actorId, userId }) {
-  if (userId === actorId) throw createFieldError('userId', 'invalid');
   return runTransaction(rootContext, async (context) => {
-    await lockExistingUser(context, userId);
+    await lockUserPair(context, { actorId, userId });
     await requireNotBlocked(context, actorId, userId);
 
     const [friendship] = await upsertRequest(context.db, {

@@ -18,8 +18,8 @@ const selectPendingPosts = prepareStatement(`
       select id from posts where author_id = :actorId and closed_at is null
       union all select id from posts where helper_id = :actorId and closed_at is null
       union all select id from posts where reserved_for_id = :actorId and status = 'reserved'
-      union all select id from posts where invited_user_id = :actorId and status = 'open'
-        and not exists (
+      union all select id from posts where invited_user_id = :actorId and closed_at is null
+        and status = 'open' and not exists (
           select from job_assignments
           where post_id = posts.id and job_assignments.helper_id = :actorId)
       union all select id from posts
@@ -51,7 +51,7 @@ function toPostTask(post, userId) {
   return { id, type, post: { id, title, kind }, person, hours, count };
 }
 
-/** Lists what waits for the caller: "Needs you". */
+/** Lists the actions that are pending on the caller, shown as "Needs you". */
 export async function listTasks({ db }, { actorId, communities }) {
   const adminCommunities = communities.filter(({ membership }) => membership.role === 'admin');
   const adminCommunityIds = adminCommunities.map((community) => community.id);

@@ -26,7 +26,7 @@ function sendJson(response, result) {
 export function mountRoute(app, context, route) {
   const { send = sendJson, parseBody = route.body ? parseJsonBody : [] } = route;
 
-  async function admitRequest(request, _response, next) {
+  async function authenticateAndLimit(request, _response, next) {
     if (route.isPublic) {
       await context.consumeRateLimit('anonymous', request.ip);
     } else {
@@ -50,5 +50,5 @@ export function mountRoute(app, context, route) {
     await send(response, await route.operation(context, input));
   }
 
-  app[route.method](route.path, admitRequest, parseBody, handleRequest);
+  app[route.method](route.path, authenticateAndLimit, parseBody, handleRequest);
 }

@@ -4,7 +4,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 /** Requests per minute and server process: `anonymous` by client address, the others by user. */
 export const RATE_LIMITS = {
-  // One address can be a whole hall of people signing up on the same wifi.
+  // Many clients can share one address behind NAT, as at a sign-up event.
   anonymous: 3000,
   read: 1200,
   write: 240,

@@ -1,5 +1,5 @@
 import { getSpendableHours } from '@manita/rules/hours.js';
-import { STANDING_APPLICATION_STATES } from '@manita/rules/jobActions.js';
+import { ACTIVE_APPLICATION_STATES } from '@manita/rules/jobActions.js';
 import { mayPayLate } from '@manita/rules/jobs.js';
 import { listAdminIds } from '../communities/guards.js';
 import { prepareStatement } from '../db/prepareStatement.js';
@@ -18,8 +18,8 @@ const selectApplicants = prepareStatement(`
   order by applied_at, helper_id
   limit ${MAX_APPLICANT_COUNT}`);
 
-/** The author gets the sums. A helper learns only whether payment may be late. */
-async function loadPaymentOutlook(context, job, isAuthor) {
+/** `budget` is private to the author. An applicant receives only `mayPayLate`. */
+async function loadAffordability(context, job, isAuthor) {
   const account = await getAccountWithCommitments(context, {
     userId: job.authorId,
     excludedPostId: job.id,
@@ -38,11 +38,11 @@ export async function loadJobDetails(context, job, actorId) {
   const details = {};
 
   if (isBeforeWork && (isAuthor || viewer.isAdmin)) {
-    const states = STANDING_APPLICATION_STATES;
+    const states = ACTIVE_APPLICATION_STATES;
     details.applicants = await selectApplicants(context.db, { postId, communityId, states });
   }
   if (isBeforeWork ? isAuthor || isCandidate : isAuthor && !job.closedAt) {
-    Object.assign(details, await loadPaymentOutlook(context, job, isAuthor));
+    Object.assign(details, await loadAffordability(context, job, isAuthor));
   }
   if (status === 'disputed' && viewer.isParty) {
     const adminIds = await listAdminIds(context, communityId);

@@ -1,16 +1,11 @@
-import { JOB_ACTIONS, STANDING_APPLICATION_STATES } from '@manita/rules/jobActions.js';
+import { JOB_ACTIONS, ACTIVE_APPLICATION_STATES } from '@manita/rules/jobActions.js';
 import { recordPostActivity } from '../posts/postRecords.js';
 import { cancelJob, withdrawFromJob } from './applications.js';
 import { applyJobAction } from './applyJobAction.js';
 import { requireNoOverdueJob } from './guards.js';
 
 export const jobHooks = {
-  async onCreated(context, job) {
-    await requireNoOverdueJob(context, job.authorId);
-    if (!job.invitedUserId) return;
-    const userIds = [job.invitedUserId];
-    await recordPostActivity(context, job, { type: 'job_invited', userIds, actorId: job.authorId });
-  },
+  onCreated: (context, job) => requireNoOverdueJob(context, job.authorId),
 
   async onEdited(context, job) {
     const userIds = await context
@@ -30,7 +25,7 @@ export const jobHooks = {
       .db('jobAssignments')
       .where({ postId: job.id, helperId: userId })
       .first();
-    const hasEnded = application && !STANDING_APPLICATION_STATES.includes(application.state);
+    const hasEnded = application && !ACTIVE_APPLICATION_STATES.includes(application.state);
     if (!hasEnded) await withdrawFromJob(context, job, { actorId: userId });
   },
 };

@@ -13,7 +13,7 @@ function queryDueJobs({ db, clock }) {
     .where('autoConfirmAt', '<=', clock.now());
 }
 
-/** Goes through an author's due jobs, oldest first, and pays each one that they can afford. */
+/** Pays each due job that `authorId` can afford, in `doneAt` order. The rest become overdue. */
 function settleDueJobs(rootContext, authorId) {
   return runTransaction(rootContext, async (context) => {
     const jobs = await queryDueJobs(context).where({ authorId }).orderBy('id').forNoKeyUpdate();

@@ -12,6 +12,7 @@ const MAX_CHART_POINT_COUNT = 40;
 const SIGNS_BY_DIRECTION = { all: 0, earned: 1, spent: -1 };
 
 // One statement, so that the balance and the entries come from the same snapshot.
+// A reversal is listed under the direction of its payment, as it is in the account's totals.
 const selectWallet = prepareStatement(`
   select balance, held, (
     select coalesce(json_agg(page), '[]') from (
@@ -21,7 +22,8 @@ const selectWallet = prepareStatement(`
         ${buildPersonSql('counterpart_id')} as counterpart,
         ${buildPostReferenceSql('post_id')} as post
       from ledger_entries
-      where user_id = accounts.user_id and entry_number < :beforeEntryNumber and hours * :sign >= 0
+      where user_id = accounts.user_id and entry_number < :beforeEntryNumber
+        and case type when 'payment' then hours else -hours end * :sign >= 0
       order by entry_number desc
       limit :limit
     ) page

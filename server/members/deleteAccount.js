@@ -7,6 +7,7 @@ import { markCommunityClosed } from '../communities/lifecycle.js';
 import { queryMembership } from '../communities/memberships.js';
 import { publishCommunityChange } from '../communities/publishCommunityChange.js';
 import { runTransaction } from '../db/runTransaction.js';
+import { closeEndedExperience } from '../experiences/sweepEndedExperiences.js';
 import { payDownToFloor } from '../jobs/completion.js';
 import { queryCommitments, releaseCommitments } from '../posts/commitments.js';
 
@@ -35,22 +36,31 @@ function lockCommunitiesOf(context, userId) {
 
 /** Promotes the longest-standing member when no admin is left, or closes an empty community. */
 async function ensureAdmin(context, communityId) {
-  const senior = await context
+  const successor = await context
     .db('memberships')
     .where({ communityId, status: 'active' })
     .orderBy(['role', 'joinedAt', 'userId'])
     .first();
 
-  if (!senior) {
+  if (!successor) {
     await markCommunityClosed(context, communityId);
-  } else if (senior.role !== 'admin') {
-    await queryMembership(context, senior).update({ role: 'admin' });
+  } else if (successor.role !== 'admin') {
+    await queryMembership(context, successor).update({ role: 'admin' });
     await recordActivity(context, {
       type: 'member_promoted',
-      userIds: [senior.userId],
+      userIds: [successor.userId],
       communityId,
     });
   }
+}
+
+async function settleOwnPosts(context, posts) {
+  // The sweep may not have released these holds yet, and the helpers below are owed them.
+  const endedExperiences = posts.filter(({ endsAt }) => endsAt && endsAt <= context.clock.now());
+  for (const experience of endedExperiences) await closeEndedExperience(context, experience);
+
+  const unpaidJobs = posts.filter(({ status }) => UNSETTLED_JOB_STATUSES.includes(status));
+  for (const job of sortBy(unpaidJobs, ['doneAt'])) await payDownToFloor(context, job);
 }
 
 async function leaveAllCommunities(context, userId) {
@@ -95,10 +105,10 @@ export function deleteAccount(rootContext, { actorId: userId }) {
     const posts = await releaseCommitments(context, { userId, communityIds });
 
     // Jobs that the user helped with stay as they are: their authors can still confirm or dispute.
-    const unpaidJobs = posts.filter(
-      (post) => post.authorId === userId && UNSETTLED_JOB_STATUSES.includes(post.status),
+    await settleOwnPosts(
+      context,
+      posts.filter((post) => post.authorId === userId),
     );
-    for (const job of sortBy(unpaidJobs, ['doneAt'])) await payDownToFloor(context, job);
 
     await leaveAllCommunities(context, userId);
     await erasePersonalData(context, userId);

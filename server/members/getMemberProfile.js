@@ -9,15 +9,15 @@ const selectProfile = prepareStatement(`
     deleted_at is not null as is_deleted,
     ${buildCompletedJobCountSql('users.id')} as completed_jobs_count,
     (select coalesce(json_agg(json_build_object(
-        'id', communities.id, 'name', name, 'town', town, 'role', theirs.role,
-        'isShared', own.user_id is not null
-      ) order by theirs.joined_at), '[]')
-      from memberships theirs
-      join communities on communities.id = theirs.community_id
-      left join memberships own on own.community_id = theirs.community_id
-        and own.user_id = :actorId and own.status = 'active'
-      where theirs.user_id = users.id and theirs.status = 'active'
-        and (join_mode = 'open' or theirs.role = 'admin' or own.user_id is not null)
+        'id', communities.id, 'name', name, 'town', town, 'role', target.role,
+        'isShared', viewer.user_id is not null
+      ) order by target.joined_at), '[]')
+      from memberships target
+      join communities on communities.id = target.community_id
+      left join memberships viewer on viewer.community_id = target.community_id
+        and viewer.user_id = :actorId and viewer.status = 'active'
+      where target.user_id = users.id and target.status = 'active'
+        and (join_mode = 'open' or target.role = 'admin' or viewer.user_id is not null)
     ) as communities,
     (select case
         when status = 'accepted' then 'accepted'

@@ -1,4 +1,4 @@
-import { AppError } from '@manita/rules/errors.js';
+import { AppError, createFieldError } from '@manita/rules/errors.js';
 
 /** Throws `blocked` when either user has blocked the other. */
 export async function requireNotBlocked({ db }, userId, otherUserId) {
@@ -13,4 +13,16 @@ export async function requireNotBlocked({ db }, userId, otherUserId) {
 export async function lockExistingUser({ db }, userId) {
   const user = await db('users').where({ id: userId, deletedAt: null }).forShare().first('id');
   if (!user) throw new AppError('not_found');
+}
+
+/** Serializes changes to the relationship between the actor and another existing user. */
+export async function lockUserPair({ db }, { actorId, userId }) {
+  if (userId === actorId) throw createFieldError('userId', 'invalid');
+  const lockedIds = await db('users')
+    .whereIn('id', [actorId, userId])
+    .whereNull('deletedAt')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .pluck('id');
+  if (lockedIds.length < 2) throw new AppError('not_found');
 }

@@ -1,6 +1,8 @@
 import { AppError, createFieldError } from '@manita/rules/errors.js';
 import { DAY_MS } from '@manita/rules/time.js';
 import { difference } from 'es-toolkit';
+import { runTransaction } from '../db/runTransaction.js';
+import { lockExistingUser } from '../members/guards.js';
 import { encodePhoto } from './encodePhoto.js';
 
 const URL_PREFIX = '/photos/';
@@ -12,13 +14,16 @@ function toPhotoId(url) {
   return url.slice(URL_PREFIX.length);
 }
 
-export async function uploadPhoto({ db, clock }, { actorId, bytes }) {
+export async function uploadPhoto(rootContext, { actorId, bytes }) {
   const jpeg = await encodePhoto(bytes);
-  const [{ id }] = await db('photos').insert(
-    { ownerId: actorId, jpeg, createdAt: clock.now() },
-    'id',
-  );
-  return { id, url: URL_PREFIX + id };
+  return runTransaction(rootContext, async ({ db, clock }) => {
+    await lockExistingUser({ db }, actorId);
+    const [{ id }] = await db('photos').insert(
+      { ownerId: actorId, jpeg, createdAt: clock.now() },
+      'id',
+    );
+    return { id, url: URL_PREFIX + id };
+  });
 }
 
 export async function getPhoto({ db }, { photoId }) {

@@ -3,14 +3,11 @@ import { POST_CONTENT_SCHEMAS } from '@manita/rules/posts.js';
 import { isEditable } from '@manita/rules/postStatuses.js';
 import { buildSearchText, getSkillKey } from '@manita/rules/skills.js';
 import { parseInput } from '@manita/rules/validation.js';
-import {
-  lockMembershipsForShare,
-  requireActiveMember,
-  requireOtherMember,
-} from '../communities/guards.js';
+import { lockMembershipsForShare, requireActiveMember } from '../communities/guards.js';
 import { publishCommunityChange } from '../communities/publishCommunityChange.js';
 import { insertIdempotently } from '../db/insertIdempotently.js';
 import { runTransaction } from '../db/runTransaction.js';
+import { inviteHelper } from '../jobs/applications.js';
 import { changePost } from './changePost.js';
 import { getPost } from './getPost.js';
 import { cancelIfPossible, POST_KIND_HOOKS } from './postKindHooks.js';
@@ -22,15 +19,11 @@ function addSearchColumns(content) {
   return { ...content, searchText, skillKeys: skills.map(getSkillKey) };
 }
 
-export function createPost(rootContext, { actorId, ...content }) {
+export function createPost(rootContext, { actorId, invitedUserId, ...content }) {
   return runTransaction(rootContext, async (context) => {
-    const { communityId, invitedUserId } = content;
+    const { communityId } = content;
     await lockMembershipsForShare(context, communityId);
     await requireActiveMember(context, { communityId, userId: actorId });
-    if (invitedUserId) {
-      const invitee = { userId: invitedUserId, fieldName: 'invitedUserId' };
-      await requireOtherMember(context, { actorId, communityId, ...invitee });
-    }
 
     const values = {
       ...addSearchColumns(content),
@@ -40,6 +33,7 @@ export function createPost(rootContext, { actorId, ...content }) {
     const { row: post, isNew } = await insertIdempotently(context.db, 'posts', values, 'authorId');
     if (isNew) {
       await POST_KIND_HOOKS[post.kind].onCreated(context, post);
+      if (invitedUserId) await inviteHelper(context, post, invitedUserId);
       await publishCommunityChange(context, communityId);
     }
     return getPost(context, { actorId, postId: post.id });

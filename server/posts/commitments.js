@@ -3,7 +3,7 @@ import { cancelIfPossible, POST_KIND_HOOKS } from './postKindHooks.js';
 
 const INVOLVED_POST_IDS_SQL = `
   select id from posts where author_id = :userId and closed_at is null
-  union select id from posts where invited_user_id = :userId and status = 'open'
+  union select id from posts where invited_user_id = :userId and closed_at is null
   union select id from posts where reserved_for_id = :userId and status = 'reserved'
   union select post_id from job_assignments where helper_id = :userId
   union select post_id from bookings where user_id = :userId and status <> 'cancelled'`;

@@ -1,3 +1,4 @@
+import { hasStarted } from '@manita/rules/experiences.js';
 import { isCancellable } from '@manita/rules/postStatuses.js';
 import { experienceHooks } from '../experiences/experienceHooks.js';
 import { itemHooks } from '../items/itemHooks.js';
@@ -15,6 +16,8 @@ import { jobHooks } from '../jobs/jobHooks.js';
 export const POST_KIND_HOOKS = { job: jobHooks, experience: experienceHooks, item: itemHooks };
 
 export async function cancelIfPossible(context, post) {
-  if (isCancellable(post, context.clock.now()))
-    await POST_KIND_HOOKS[post.kind].cancel(context, post);
+  const now = context.clock.now();
+  // Once an experience has started, only its host's own cancellation refunds it.
+  if (!isCancellable(post, now) || (post.kind === 'experience' && hasStarted(post, now))) return;
+  await POST_KIND_HOOKS[post.kind].cancel(context, post);
 }

@@ -3,7 +3,7 @@ import { recordActivity } from '../activity/activities.js';
 import { findActiveMembership, lockMembershipsForShare } from '../communities/guards.js';
 import { publishCommunityChange } from '../communities/publishCommunityChange.js';
 
-/** Locks a post of `kind` (any kind if omitted). Returns it with the actor's standing there. */
+/** Locks a post of `kind` (any kind if omitted). Returns it with the actor's roles. */
 export async function lockPost(context, { actorId, postId, kind }) {
   const { db } = context;
   await lockMembershipsForShare(context, db('posts').where({ id: postId }).select('communityId'));
@@ -20,7 +20,7 @@ export async function lockPost(context, { actorId, postId, kind }) {
   return { post, actor };
 }
 
-/** Updates a locked post and returns the new row. Members are told when the board changes. */
+/** Updates a locked post and returns the new row. Members are notified when the board changes. */
 export async function updatePost(context, post, changes) {
   const [updatedPost] = await context.db('posts').where({ id: post.id }).update(changes, '*');
   if (post.isListed || updatedPost.isListed)

@@ -20,7 +20,7 @@ const PUBLIC_FIELDS_SQL = `
         where author_id <> :actorId and post_id = posts.id and job_assignments.helper_id = :actorId),
       'bookingStatus', (select bookings.status from bookings
         where kind = 'experience' and post_id = posts.id and bookings.user_id = :actorId
-        order by bookings.status = 'cancelled' limit 1)
+          and bookings.status <> 'cancelled')
     ) as viewer`;
 
 const RESTRICTED_FIELDS_SQL = `json_build_object(

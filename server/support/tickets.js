@@ -3,11 +3,13 @@ import { recordActivity } from '../activity/activities.js';
 import { insertIdempotently } from '../db/insertIdempotently.js';
 import { fetchNewestFirst } from '../db/pagination.js';
 import { runTransaction } from '../db/runTransaction.js';
+import { lockExistingUser } from '../members/guards.js';
 
 const MAX_LISTED_TICKET_COUNT = 200;
 const TABLES_BY_REPORT_FIELD = { reportedPostId: 'posts', reportedUserId: 'users' };
 
-export async function createTicket({ db, clock }, { actorId, ...ticket }) {
+async function insertTicket({ db, clock }, { actorId, ...ticket }) {
+  await lockExistingUser({ db }, actorId);
   for (const [fieldName, tableName] of Object.entries(TABLES_BY_REPORT_FIELD)) {
     const id = ticket[fieldName];
     if (id && !(await db(tableName).where({ id }).first('id')))
@@ -16,6 +18,10 @@ export async function createTicket({ db, clock }, { actorId, ...ticket }) {
   const values = { ...ticket, userId: actorId, createdAt: clock.now() };
   const { row } = await insertIdempotently(db, 'supportTickets', values, 'userId');
   return row;
+}
+
+export function createTicket(rootContext, input) {
+  return runTransaction(rootContext, (context) => insertTicket(context, input));
 }
 
 export function listOwnTickets({ db }, { actorId, ...page }) {

@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import { signInMember } from '@manita/dev/apiClient.js';
 import { createChatFixture } from '@manita/dev/fixtures/chatFixture.js';
 import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
-import { createJob, makeFriends } from '@manita/dev/scenarios.js';
-import { assertAuditPasses, assertError, assertPost } from './support/assertions.js';
+import { createExperience, createJob, makeFriends } from '@manita/dev/scenarios.js';
+import { HOUR_MS } from '@manita/rules/time.js';
+import { range } from 'es-toolkit';
+import { assertAuditPasses, assertBalance, assertError, assertPost } from './support/assertions.js';
 import { uploadPhoto } from './support/photos.js';
 import { listValues } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
@@ -68,6 +70,35 @@ test("only the person's own message text is erased", async () => {
   );
 });
 
+test('messages that are in flight during the deletion are erased or refused', async () => {
+  const { sender, recipient, conversationId, buildFrame } = await createChatFixture(backend);
+  for (const index of range(40)) sender.socket.sendFrame(buildFrame(`Secret ${index}`));
+  await sender.delete('/me');
+  await sender.socket.closeCode;
+  const bodies = await listValues(
+    recipient,
+    `/conversations/${conversationId}/messages?limit=100`,
+    'body',
+  );
+  assert.equal(bodies.join(''), '');
+});
+
+test('hours from an experience that has just ended count towards the final payments', async () => {
+  const { community, admin, author, helper } = await createJobFixture(backend, {
+    status: 'done_pending',
+    authorDebt: 5,
+  });
+  const experience = await createExperience(community, {
+    host: author,
+    credits: 2,
+    startsAt: backend.getTimeInHours(1),
+  });
+  await admin.post(`/posts/${experience.id}/book`);
+  backend.clock.advance(3 * HOUR_MS);
+  await author.delete('/me');
+  await assertBalance(helper, 2);
+});
+
 test('the session ends, and signing in again makes a new user', async () => {
   const member = await backend.createMember();
   await member.delete('/me');
@@ -76,15 +107,15 @@ test('the session ends, and signing in again makes a new user', async () => {
 });
 
 test("the last admin's role passes to the longest-standing member", async () => {
-  const { community, admin, senior } = await backend.createTimebank(['senior']);
-  const junior = await backend.createMember();
+  const { community, admin, earlier } = await backend.createTimebank(['earlier']);
+  const later = await backend.createMember();
   backend.clock.advance(1);
-  await junior.post(`/communities/${community.id}/join`);
+  await later.post(`/communities/${community.id}/join`);
   await admin.delete('/me');
-  const { admins } = await junior.get(`/communities/${community.id}`);
+  const { admins } = await later.get(`/communities/${community.id}`);
   assert.deepEqual(
     admins.map(({ id }) => id),
-    [senior.id],
+    [earlier.id],
   );
 });
 

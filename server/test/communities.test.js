@@ -104,6 +104,11 @@ test('nearby crosses the antimeridian', async () => {
   assert.deepEqual(await listNearbyNames(-16.8, -179.95, 5), ['Taveuni']);
 });
 
+test('a longitude of 1e-200 is found at 0', async () => {
+  await createCommunity(founder, { name: 'Meridian', centerLat: 40, centerLng: 1e-200 });
+  assert.deepEqual(await listNearbyNames(40, 0, 5), ['Meridian']);
+});
+
 test('nearby crosses a pole', async () => {
   await createCommunity(founder, { name: 'Pole', centerLat: -89.95, centerLng: 90 });
   assert.deepEqual(await listNearbyNames(-89.95, -90, 5), ['Pole']);

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { createExperience, createItem, createJob } from '@manita/dev/scenarios.js';
+import { HOUR_MS } from '@manita/rules/time.js';
 import { range } from 'es-toolkit';
-import { assertAuditPasses, assertBalance, assertPost } from './support/assertions.js';
+import { assertAuditPasses, assertBalance, assertError, assertPost } from './support/assertions.js';
 import { listValues } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 
@@ -32,6 +33,19 @@ for (const [departureName, depart] of Object.entries(DEPARTURES)) {
       await depart(fixture);
       assert.deepEqual(await listValues(other, `/posts?communityId=${community.id}`, 'id'), []);
       assert.deepEqual(await listValues(other, '/wallet', 'hours'), [1, -1]);
+    });
+
+    test('does not refund an experience that has started', async () => {
+      const fixture = await createFixture();
+      const { community, leaver, other } = fixture;
+      const experience = await createExperience(community, {
+        host: leaver,
+        startsAt: backend.getTimeInHours(1),
+      });
+      await other.post(`/posts/${experience.id}/book`);
+      await backend.advanceClock(HOUR_MS);
+      await depart(fixture);
+      await assertBalance(other, -1);
     });
 
     test('cancels their assigned jobs', async () => {
@@ -92,6 +106,32 @@ test('a removed author can still open and pay a finished job in an approval comm
   await DEPARTURES.removal(fixture);
   await assertPost(leaver, job, { owedHours: 2 });
   assert.equal((await leaver.post(`/jobs/${job.id}/confirm`)).status, 'completed');
+});
+
+test('a removed guest can no longer read the experience in an approval community', async () => {
+  const fixture = await backend.createTimebank(['leaver'], { joinMode: 'approval' });
+  const { community, admin, leaver } = fixture;
+  const { id } = await createExperience(community, {
+    host: admin,
+    startsAt: backend.getTimeInHours(48),
+  });
+  await leaver.post(`/posts/${id}/book`);
+  await DEPARTURES.removal(fixture);
+  assertError(await leaver.request('get', `/posts/${id}`), 'membership_required');
+});
+
+test("a removed member's invitation does not return when the job reopens", async () => {
+  const fixture = await backend.createTimebank(['leaver', 'helper']);
+  const { community, admin, leaver, helper } = fixture;
+  const job = await createJob(community, {
+    author: admin,
+    helper,
+    invitedUserId: leaver.id,
+    status: 'assigned',
+  });
+  await DEPARTURES.removal(fixture);
+  await admin.post(`/jobs/${job.id}/release`);
+  assert.deepEqual((await leaver.get('/home')).tasks, []);
 });
 
 test('posts published during a removal do not stay on the board', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createJobFixture } from '@manita/dev/fixtures/jobFixture.js';
 import { assertError, assertFieldError, assertPost } from './support/assertions.js';
-import { listValues } from './support/requests.js';
+import { listValues, sendConcurrently } from './support/requests.js';
 import { startTestBackend } from './support/testBackend.js';
 
 const backend = await startTestBackend();
@@ -60,6 +60,18 @@ test('a block refuses friend requests in both directions until it is lifted', as
   assertError(await ben.request('post', '/friends', { userId: ana.id }), 'blocked');
   await ben.delete(`/blocks/${ana.id}`);
   assert.equal((await ana.post('/friends', { userId: ben.id })).status, 'pending');
+});
+
+test('a friend request that races a block does not survive it', async () => {
+  const blocker = await backend.createMember();
+  await sendConcurrently(10, async () => {
+    const requester = await backend.createMember();
+    await Promise.all([
+      requester.request('post', '/friends', { userId: blocker.id }),
+      blocker.post('/blocks', { userId: requester.id }),
+    ]);
+  });
+  assert.deepEqual(await listNames(blocker, 'incoming'), []);
 });
 
 test('a block ends an application and refuses a new one', async () => {

@@ -110,6 +110,12 @@ test('the ledger is filtered by direction', async () => {
   assert.deepEqual(await listValues(buyer, '/wallet?direction=spent', 'hours'), [-0.5, -1, -2]);
 });
 
+test('a refund is not listed as earned', async () => {
+  const { buyer, experience } = await createFixture();
+  await buyer.post(`/posts/${experience.id}/unbook`);
+  assert.deepEqual(await listValues(buyer, '/wallet?direction=earned', 'hours'), []);
+});
+
 test('unpaid jobs count as promised and awaited', async () => {
   const { author, helper } = await createJobFixture(backend, {
     status: 'done_pending',

@@ -60,7 +60,7 @@ export function up(db) {
     create index on posts (author_id) where is_overdue;
     create index on posts (helper_id) where closed_at is null and helper_id is not null;
     create index on posts (helper_id) where status = 'completed';
-    create index on posts (invited_user_id) where status = 'open' and invited_user_id is not null;
+    create index on posts (invited_user_id) where closed_at is null and invited_user_id is not null;
     create index on posts (reserved_for_id) where status = 'reserved';
     create index on posts (auto_confirm_at) where status = 'done_pending';
     create index on posts (ends_at) where closed_at is null and ends_at is not null;

@@ -1,6 +1,6 @@
 export function up(db) {
   return db.raw(`
-    -- No foreign keys: the referenced rows are never deleted, and a payment would pay for four checks.
+    -- No foreign keys: the referenced rows are never deleted, and the checks would slow each payment.
     create table activities (
       id bigint generated always as identity,
       user_id uuid not null,

@@ -115,7 +115,7 @@ export class LedgerModel {
       const isAuthor = post.author === member;
       if (post.kind === 'item' && isAuthor) post.status = 'closed';
       if (post.status === 'reserved' && post.partner === member) post.status = 'open';
-      if (post.kind === 'experience' && post.status === 'open') {
+      if (post.status === 'open' && this.time < post.startTime) {
         if (isAuthor) this.cancelExperience(post);
         else this.unbook(post, member);
       }
