@@ -75,6 +75,8 @@ export function buildAppConfig(appDirectory) {
         { image: `${appDirectory}/assets/logo.png`, imageWidth: 140, backgroundColor: colors.navy },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_API_KEY }],
+      // Uploads source maps, and would fail a release build that has no token.
+      ...(env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
     ],
     extra: { apiUrl: env.API_URL?.replace(/\/$/, ''), sentryDsn: env.SENTRY_DSN, google },
   };

@@ -72,6 +72,7 @@ function requestFriendship(state, { user, body }) {
 }
 
 export const ACCOUNT_ROUTES = {
+  'get /health': () => ({ status: 'ok' }),
   'post /auth/google': signIn,
   'get /me': (_state, { user }) => user,
   'patch /me': (_state, { user, body }) =>

@@ -7,6 +7,7 @@ import { FakeState } from './fakeState.js';
 import { POST_ROUTES } from './postRoutes.js';
 
 const ROUTES = { ...ACCOUNT_ROUTES, ...COMMUNITY_ROUTES, ...POST_ROUTES, ...CHAT_ROUTES };
+const PUBLIC_PATHS = ['/health', '/auth/google'];
 const ID_PATTERN = /[\da-f-]{36}/;
 
 /** An in-memory stand-in for the main API calls and the chat socket. It decides through rules/. */
@@ -19,7 +20,7 @@ export function createFakeBackend() {
     if (!route) throw new AppError('not_found');
 
     const user = state.users.find(({ id }) => id === token);
-    if (!user && pathname !== '/auth/google') throw new AppError('unauthenticated');
+    if (!user && !PUBLIC_PATHS.includes(pathname)) throw new AppError('unauthenticated');
 
     const query = Object.fromEntries(new URLSearchParams(queryString));
     return route(state, { user, query, body, id: ID_PATTERN.exec(pathname)?.[0] });

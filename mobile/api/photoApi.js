@@ -8,7 +8,7 @@ export const toPhotoSource = (photoUrl) => ({ uri: platform.apiUrl + photoUrl })
 export async function uploadPhoto(uri) {
   const form = new FormData();
   form.append('photo', await platform.readUploadFile(uri));
-  // postForm sets the multipart content type, without which Android rejects the request.
+
   const { url } = await apiClient.postForm('/photos', form, { timeout: UPLOAD_TIMEOUT_MS });
   return url;
 }

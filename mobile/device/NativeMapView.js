@@ -1,5 +1,5 @@
 import { KM_PER_DEGREE } from '@manita/rules/coordinates.js';
-import { useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import MapPin from '../components/map/MapPin.js';
 import { layout } from '../styles/layout.js';
@@ -51,6 +51,13 @@ export default function NativeMapView({
     });
   }
 
+  // On Android a marker is drawn once to a bitmap, and inserting a child between others orphans its
+  // neighbour. Replacing all the children together avoids both.
+  const overlayKey = [
+    Boolean(circle),
+    ...markers.map(({ key, count, isSelected }) => [key, count, isSelected]),
+  ].join();
+
   return (
     <MapView
       ref={mapRef}
@@ -66,26 +73,27 @@ export default function NativeMapView({
       rotateEnabled={false}
       toolbarEnabled={false}
     >
-      {circle && (
-        <Circle
-          center={toCoordinate(circle)}
-          radius={circle.radiusKm * 1000}
-          fillColor={colors.mapArea}
-          strokeColor={colors.navy}
-        />
-      )}
-      {markers.map((marker) => (
-        <Marker
-          // Android draws a marker's view to a bitmap, so a new look needs a new marker.
-          key={`${marker.key} ${marker.count} ${marker.isSelected}`}
-          coordinate={toCoordinate(marker)}
-          anchor={{ x: 0.5, y: 0.5 }}
-          accessibilityLabel={marker.label}
-          onPress={() => onMarkerPress?.(marker)}
-        >
-          <MapPin marker={marker} />
-        </Marker>
-      ))}
+      <Fragment key={overlayKey}>
+        {circle && (
+          <Circle
+            center={toCoordinate(circle)}
+            radius={circle.radiusKm * 1000}
+            fillColor={colors.mapArea}
+            strokeColor={colors.navy}
+          />
+        )}
+        {markers.map((marker) => (
+          <Marker
+            key={marker.key}
+            coordinate={toCoordinate(marker)}
+            anchor={{ x: 0.5, y: 0.5 }}
+            title={marker.label}
+            onPress={() => onMarkerPress?.(marker)}
+          >
+            <MapPin marker={marker} />
+          </Marker>
+        ))}
+      </Fragment>
     </MapView>
   );
 }

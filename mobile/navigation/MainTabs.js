@@ -37,7 +37,7 @@ function useInvitationRedirect(navigation) {
   const communityId = usePreferenceStore((state) => state.invitedCommunityId);
   useEffect(() => {
     if (!communityId) return;
-    navigation.navigate('CommunityDetail', { communityId });
+    navigation.push('CommunityDetail', { communityId });
     usePreferenceStore.setState({ invitedCommunityId: null });
   }, [communityId, navigation]);
 }

@@ -21,11 +21,7 @@ function selectScreens({ token, user }) {
   return user.isProfileComplete ? MEMBER_SCREENS : SETUP_SCREENS;
 }
 
-/** Other parameters push a new screen, so one record's form state never carries over to another. */
-function getScreenId({ params }) {
-  return params?.screen ? undefined : JSON.stringify(params);
-}
-
+// Screens have no `getId`: it lets `navigate` reorder the stack, which the native stack cannot do.
 export default function RootNavigator() {
   const screens = useSessionStore(selectScreens);
   return (
@@ -36,7 +32,7 @@ export default function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
+          <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import Toast from 'react-native-toast-message';
 import { navigationRef } from '../navigation/navigationRef.js';
 import { useSessionStore } from '../stores/sessionStore.js';
@@ -21,7 +22,7 @@ function showBanner({ icon, title, body, destination }) {
     text1: title,
     text2: body,
     props: { icon },
-    onPress: () => navigationRef.navigate(screenName, params),
+    onPress: () => navigationRef.dispatch(StackActions.push(screenName, params)),
   });
 }
 

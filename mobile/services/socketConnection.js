@@ -17,8 +17,10 @@ export function openSocketConnection({ token, onOpen, onFrame, onSessionEnded })
     isOpen = false;
     clearTimeout(reconnectTimer);
     clearInterval(pingTimer);
-    Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
-    socket.close();
+    const closingSocket = Object.assign(socket, { onmessage: null, onclose: null });
+    // Android ignores `close` during the handshake.
+    closingSocket.onopen = () => closingSocket.close();
+    closingSocket.close();
   }
 
   function reconnect() {

@@ -12,9 +12,7 @@ export default function MessageButton({ userId, ...buttonProps }) {
       icon="chatbubble-outline"
       variant="secondary"
       mutate={() => openConversation(userId)}
-      onSuccess={({ id }) =>
-        navigation.navigate('Conversation', { conversationId: id }, { pop: true })
-      }
+      onSuccess={({ id }) => navigation.navigate('Conversation', { conversationId: id })}
       {...buttonProps}
     />
   );

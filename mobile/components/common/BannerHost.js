@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { layout } from '../../styles/layout.js';
 import { colors, radii, shadows, spacing } from '../../styles/theme.js';
 import { joinDetails } from '../../utils/format.js';
@@ -16,9 +16,7 @@ const HEADER_CLEARANCE = 68;
 
 function Banner({ text1: title, text2: body, props: { icon }, onPress }) {
   const { t } = useTranslation();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(joinDetails(title, body));
-  }, [title, body]);
+  useAnnouncement(joinDetails(title, body));
 
   function handlePress() {
     Toast.hide();

@@ -1,15 +1,12 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { translateError } from '../../utils/errorMessages.js';
 import Notice from './Notice.js';
 
 /** Shows and announces why a write failed. */
 export default function ErrorNotice({ error, message = error && translateError(error) }) {
   const { t } = useTranslation();
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   const hours = error?.missingHours;

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../../styles/layout.js';
 import { colors, spacing } from '../../styles/theme.js';
 import { formatName } from '../../utils/format.js';
@@ -7,6 +7,9 @@ import Avatar from './Avatar.js';
 import Icon from './Icon.js';
 import IconTile from './IconTile.js';
 import Touchable from './Touchable.js';
+
+// From this scale the text needs the width that the decorative icon takes.
+const LARGE_FONT_SCALE = 1.6;
 
 /** A row led by an `icon` or a `person`. With `isCard` it stands alone, outside a Card. */
 export default function ListRow({
@@ -21,13 +24,15 @@ export default function ListRow({
   hasChevron = Boolean(onPress),
   isCard = false,
 }) {
+  const { fontScale } = useWindowDimensions();
+  const leading = person ? <Avatar person={person} /> : <IconTile icon={icon} tone={tone} />;
   const Container = onPress ? Touchable : View;
   return (
     <Container
       {...(onPress && { onPress })}
       style={[isCard && layout.card, isCard && styles.card, layout.row]}
     >
-      {person ? <Avatar person={person} /> : <IconTile icon={icon} tone={tone} />}
+      {fontScale < LARGE_FONT_SCALE && leading}
       <View style={layout.fill}>
         <AppText variant="strong">{title}</AppText>
         {Boolean(subtitle) && (

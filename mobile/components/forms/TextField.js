@@ -26,6 +26,8 @@ export default function TextField({ form, name, label, limits, hint, ...inputPro
         onChangeText={onChange}
         hasError={Boolean(error)}
         multiline={limits.isMultiline}
+        // Otherwise iOS scrolls the field, not the form, to keep the caret above the keyboard.
+        scrollEnabled={false}
         inputStyle={limits.isMultiline && styles.multiline}
         {...inputProps}
       />
@@ -34,5 +36,5 @@ export default function TextField({ form, name, label, limits, hint, ...inputPro
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 92, maxHeight: 180, textAlignVertical: 'top' },
+  multiline: { minHeight: 92, textAlignVertical: 'top' },
 });

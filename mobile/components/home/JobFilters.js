@@ -1,4 +1,4 @@
-import { getSkillKey, getSkillLabel } from '@manita/rules/skills.js';
+import { getSkillKey, getSkillLabel, removeDuplicateSkills } from '@manita/rules/skills.js';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../stores/sessionStore.js';
 import ChipGroup from '../common/ChipGroup.js';
@@ -10,12 +10,9 @@ const MAX_SKILL_FILTER_COUNT = 12;
 export default function JobFilters({ jobs, search, skill, onSkillChange }) {
   const { t, i18n } = useTranslation();
   const user = useCurrentUser();
-  const skillKeys = new Set(
-    [...user.skills, ...jobs.flatMap((job) => job.skills)].map(getSkillKey),
-  );
-  const options = [...skillKeys]
+  const options = removeDuplicateSkills([...user.skills, ...jobs.flatMap((job) => job.skills)])
     .slice(0, MAX_SKILL_FILTER_COUNT)
-    .map((key) => ({ value: key, label: getSkillLabel(key, i18n.language) }));
+    .map((name) => ({ value: getSkillKey(name), label: getSkillLabel(name, i18n.language) }));
 
   return (
     <>

@@ -69,7 +69,7 @@ export default function JobMainAction({ post: job }) {
     <ActionBar>
       <Button
         label={t('jobs.viewProgress')}
-        onPress={() => navigation.navigate('JobProgress', { postId: job.id }, { pop: true })}
+        onPress={() => navigation.navigate('JobProgress', { postId: job.id })}
       />
     </ActionBar>
   );

@@ -10,7 +10,7 @@ export default function ReceiptButton({ transactionId, ...buttonProps }) {
       label={t('receipt.view')}
       icon="receipt-outline"
       variant="secondary"
-      onPress={() => navigation.navigate('Receipt', { transactionId }, { pop: true })}
+      onPress={() => navigation.push('Receipt', { transactionId })}
       {...buttonProps}
     />
   );

@@ -55,9 +55,7 @@ export default function ConversationScreen({ navigation, route }) {
   const actions = counterpart && (
     <Touchable
       aria-label={t('chat.viewProfile')}
-      onPress={() =>
-        navigation.navigate('MemberProfile', { userId: counterpart.id }, { pop: true })
-      }
+      onPress={() => navigation.navigate('MemberProfile', { userId: counterpart.id })}
     >
       <Avatar person={counterpart} size={MIN_TOUCH_SIZE} />
     </Touchable>

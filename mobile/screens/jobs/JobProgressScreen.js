@@ -62,7 +62,7 @@ export default function JobProgressScreen({ navigation, route }) {
           icon="hand-left"
           title={job.title}
           subtitle={job.community.name}
-          onPress={() => navigation.navigate('PostDetail', { postId }, { pop: true })}
+          onPress={() => navigation.navigate('PostDetail', { postId })}
         />
         {role !== 'author' && (
           <PersonRow person={job.author} subtitle={t('progress.roles.author')} />

@@ -70,9 +70,7 @@ export default function MemberProfileScreen({ navigation, route }) {
           icon="people"
           title={community.name}
           subtitle={joinDetails(community.town, community.role === 'admin' && t('members.admin'))}
-          onPress={() =>
-            navigation.navigate('CommunityDetail', { communityId: community.id }, { pop: true })
-          }
+          onPress={() => navigation.navigate('CommunityDetail', { communityId: community.id })}
         />
       ))}
       {isOtherMember && (

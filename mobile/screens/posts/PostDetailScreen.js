@@ -28,9 +28,7 @@ function JoinToRespond({ post }) {
     <ActionBar>
       <Button
         label={t('post.joinToRespond')}
-        onPress={() =>
-          navigation.navigate('CommunityDetail', { communityId: post.communityId }, { pop: true })
-        }
+        onPress={() => navigation.navigate('CommunityDetail', { communityId: post.communityId })}
       />
     </ActionBar>
   );

@@ -63,7 +63,7 @@ export default function ReceiptScreen({ navigation, route }) {
             icon={POST_KIND_ICONS[kind]}
             title={post.title}
             subtitle={t(`post.kinds.${kind}`)}
-            onPress={() => navigation.navigate('PostDetail', { postId: post.id }, { pop: true })}
+            onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
           />
         )}
         <ValueTable rows={rows} />
