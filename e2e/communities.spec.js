@@ -116,9 +116,7 @@ test('a draft survives a lost reply and a restart, and makes one community', asy
   const phone = await openPhone(founder);
   await phone.tap('Start a timebank');
   await phone.fill({ Name: 'Keswick Hours' });
-  await phone.page.route('**/communities', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await phone.dropNextReply('**/communities');
   await phone.tap('Start timebank');
   await phone.expectText("Couldn't save, try again");
 

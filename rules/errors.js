@@ -35,6 +35,9 @@ export const ERROR_STATUSES = {
   unavailable: 503,
 };
 
+/** The same request may succeed later. */
+export const TRANSIENT_ERROR_CODES = ['rate_limited', 'unavailable', 'internal_error'];
+
 /** A catalogued failure. `details` is sent to the caller beside `code`. */
 export class AppError extends Error {
   constructor(code, details = {}) {

@@ -37,7 +37,10 @@ export const POST_CONTENT_SCHEMAS = {
       startsAt: timestampSchema,
       endsAt: timestampSchema,
       capacity: z.int().min(1).max(MAX_CAPACITY),
-      credits: createHoursSchema({ min: 0 }).default(0),
+      credits: createHoursSchema({ min: 0 })
+        .nullable()
+        .default(null)
+        .transform((credits) => credits ?? 0),
     })
     .superRefine(({ startsAt, endsAt }, refinement) => {
       if (new Date(endsAt) <= new Date(startsAt)) {

@@ -93,6 +93,13 @@ export class Phone {
     await this.tap('Save');
   }
 
+  /** The server receives the next matching request, but the app gets no reply. */
+  dropNextReply(urlPattern) {
+    return this.page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+  }
+
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
   }

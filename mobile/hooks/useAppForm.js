@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { toFieldError } from '@manita/rules/validation.js';
-import { isEqual } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
+import { isEqual, pick, pickBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { saveDraft } from '../services/saveDraft.js';
 import { deleteDraft, getDraft, updateDraft } from '../stores/draftStore.js';
 import { translateFieldError } from '../utils/errorMessages.js';
 import { useMutation } from './useMutation.js';
@@ -14,85 +14,99 @@ function translateIssue(issue) {
 
 /**
  * A form that validates with a schema from rules/ and saves through `useMutation`, whose interface
- * it shares. What is typed is kept on the device under `draftKey` until it is saved or discarded.
+ * it shares. Edits are kept on the device under `draftKey` until they are saved or discarded.
  *
- * `save(values, id)` receives a client-made id that is the same for each retry of the same values.
- * `overrides` take precedence over the draft.
+ * - `save(values, id)` receives a client-made id that makes a retry safe.
+ * - `savesEditsOnly` omits unedited fields, so that someone else's change to them is not reverted.
+ * - `overrides` take precedence over the draft.
+ * - `contextFields` are kept with a draft even when they are not edited.
  */
-export function useAppForm({ schema, defaultValues, overrides, draftKey, save, onSuccess }) {
+export function useAppForm(options) {
+  const {
+    schema,
+    draftKey,
+    save,
+    onSuccess,
+    savesEditsOnly,
+    overrides,
+    contextFields = [],
+  } = options;
+  const [defaultValues] = useState(options.defaultValues);
   const [restoredValues, setRestoredValues] = useState(() => getDraft(draftKey)?.values);
-  const form = useForm({
+  const uploadRef = useRef(null);
+  const {
+    clearErrors,
+    control,
+    formState,
+    getValues,
+    handleSubmit,
+    reset,
+    setError,
+    setValue,
+    subscribe,
+  } = useForm({
     defaultValues: { ...defaultValues, ...restoredValues, ...overrides },
     resolver: zodResolver(schema, { error: translateIssue }),
   });
-  const uploadRef = useRef(null);
-  const { control, getValues, handleSubmit, reset, setError, setValue, subscribe } = form;
+  const selectEdits = (values) =>
+    pickBy(values, (value, name) => !isEqual(value, defaultValues[name]));
 
-  // Only edited fields are stored, so that a draft never reverts someone else's change to the rest.
   const storeDraft = useEffectEvent(({ values }) => {
-    const edits = Object.entries(values).filter(
-      ([name, value]) => !isEqual(value, defaultValues[name]),
-    );
-    updateDraft(draftKey, { values: edits.length > 0 ? Object.fromEntries(edits) : undefined });
+    const edits = selectEdits(values);
+    const hasEdits = Object.keys(edits).some((name) => !contextFields.includes(name));
+    updateDraft(draftKey, {
+      values: hasEdits ? { ...edits, ...pick(values, contextFields) } : undefined,
+    });
   });
   useEffect(
     () => subscribe({ formState: { values: true }, callback: (state) => storeDraft(state) }),
     [subscribe],
   );
 
-  function getAttemptId(values) {
-    const lastAttempt = getDraft(draftKey)?.lastAttempt;
-    const content = JSON.stringify(values);
-    if (lastAttempt?.content === content) return lastAttempt.id;
-
-    const id = randomUUID();
-    updateDraft(draftKey, { lastAttempt: { id, content } });
-    return id;
+  function showFieldErrors({ fields = {} }) {
+    for (const [name, fieldError] of Object.entries(fields)) {
+      if (name in defaultValues) setError(name, { message: translateFieldError(fieldError) });
+    }
   }
 
-  const mutation = useMutation((values) => save(values, getAttemptId(values)), {
-    onSuccess(result) {
-      deleteDraft(draftKey);
-      onSuccess?.(result);
-    },
-    onError({ fields = {} }) {
-      for (const [name, fieldError] of Object.entries(fields)) {
-        setError(name, { message: translateFieldError(fieldError) });
-      }
-    },
-  });
+  const mutation = useMutation(
+    (values) => saveDraft(draftKey, savesEditsOnly ? selectEdits(values) : values, save),
+    { onSuccess, onError: showFieldErrors },
+  );
+  const hasFieldErrors = Object.keys(formState.errors).length > 0;
+  const isErrorOfOwnField = Object.keys(mutation.error?.fields ?? {}).some(
+    (name) => name in defaultValues,
+  );
+  const requestError = isErrorOfOwnField ? null : mutation.error;
 
-  /** Makes saving wait for an upload, so that a photo still in transit is not left out. */
-  function waitFor(upload) {
-    uploadRef.current = upload;
-    return upload;
-  }
-
-  async function submit() {
-    await Promise.allSettled([uploadRef.current]);
-    await handleSubmit(mutation.run)();
-  }
-
-  function discardDraft() {
-    reset({ ...defaultValues, ...overrides });
-    deleteDraft(draftKey);
-    setRestoredValues(undefined);
-  }
-
-  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
-  const requestError = mutation.error?.fields ? null : mutation.error;
   return {
     ...mutation,
-    run: submit,
-    waitFor,
-    getValues,
     error: hasFieldErrors ? { code: 'validation_failed' } : requestError,
+    clearErrors,
     control,
-    setValues(values) {
-      const options = { shouldValidate: hasFieldErrors };
-      for (const [name, value] of Object.entries(values)) setValue(name, value, options);
-    },
+    getValues,
     isDraftRestored: Boolean(restoredValues),
-    discardDraft,
+
+    async run() {
+      await Promise.allSettled([uploadRef.current]);
+      await handleSubmit(mutation.run)();
+    },
+
+    /** Makes saving wait for `upload`, so that a photo in transit is not left out. */
+    trackUpload(upload) {
+      uploadRef.current = upload;
+      return upload;
+    },
+
+    setValues(values) {
+      for (const [name, value] of Object.entries(values))
+        setValue(name, value, { shouldValidate: hasFieldErrors });
+    },
+
+    discardDraft() {
+      reset({ ...defaultValues, ...overrides });
+      deleteDraft(draftKey);
+      setRestoredValues(undefined);
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { refreshActiveQueries } from '../services/queries.js';
 import { useIsOffline } from '../stores/connectionStore.js';
@@ -5,8 +6,11 @@ import { useIsOffline } from '../stores/connectionStore.js';
 /**
  * The one way to write. `run` ignores a second tap, keeps a failure in `error`, and refreshes what
  * is on screen. A refusal refreshes too, because it usually means that the screen was stale.
+ *
+ * `onSuccess` is for navigating and closing, so it is skipped once the screen has been left.
  */
 export function useMutation(mutate, { onSuccess, onError } = {}) {
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const isRunningRef = useRef(false);
   const [state, setState] = useState({ isPending: false, error: null });
@@ -24,7 +28,7 @@ export function useMutation(mutate, { onSuccess, onError } = {}) {
     if (error) {
       onError?.(error);
     } else {
-      onSuccess?.(result);
+      if (navigation.isFocused()) onSuccess?.(result);
       // The control stays busy until the screen shows the change.
       await refresh;
     }

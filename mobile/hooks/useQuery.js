@@ -1,9 +1,11 @@
+import { TRANSIENT_ERROR_CODES } from '@manita/rules/errors.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { refreshQuery, subscribeToQuery } from '../services/queries.js';
 import { findCachedListItem, useCacheStore } from '../stores/cacheStore.js';
 import { useIsOffline } from '../stores/connectionStore.js';
 
+const RETRY_DELAY_MS = 5000;
 const OFFLINE_ERROR = { code: 'offline' };
 
 /**
@@ -16,9 +18,17 @@ export function useQuery(url, { refreshWhenHidden = false } = {}) {
   const data = useCacheStore((state) => state.entries[url]);
   const error = useCacheStore((state) => state.errors[url]);
 
+  const canRefresh = Boolean(url) && isActive && !isOffline;
   useEffect(() => {
-    if (url && isActive && !isOffline) return subscribeToQuery(url);
-  }, [url, isActive, isOffline]);
+    if (canRefresh) return subscribeToQuery(url);
+  }, [url, canRefresh]);
+
+  useEffect(() => {
+    const isTransient = error?.code === 'network' || TRANSIENT_ERROR_CODES.includes(error?.code);
+    if (!canRefresh || !isTransient) return;
+    const timer = setTimeout(() => refreshQuery(url), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [url, canRefresh, error]);
 
   return { url, data, error: isOffline ? OFFLINE_ERROR : error, refresh: () => refreshQuery(url) };
 }

@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HOME_URL, OWN_PROFILE_URL } from '../api/accountApi.js';
-import { CONVERSATIONS_URL } from '../api/chatApi.js';
-import { buildWalletUrl, WALLET_SUMMARY_URL } from '../api/walletApi.js';
 import Icon from '../components/common/Icon.js';
+import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch.js';
 import { useQuery } from '../hooks/useQuery.js';
 import ChatsScreen from '../screens/chat/ChatsScreen.js';
 import DiscoverScreen from '../screens/communities/DiscoverScreen.js';
 import HomeScreen from '../screens/home/HomeScreen.js';
 import WalletScreen from '../screens/wallet/WalletScreen.js';
-import { refreshQuery } from '../services/queries.js';
-import { useIsOffline } from '../stores/connectionStore.js';
 import { usePreferenceStore } from '../stores/preferenceStore.js';
 import { setCurrentUser } from '../stores/sessionStore.js';
 import { colors, fonts } from '../styles/theme.js';
@@ -42,15 +39,6 @@ function useInvitationRedirect(navigation) {
   }, [communityId, navigation]);
 }
 
-/** Keeps tabs that have not been opened readable offline. The ledger is refetched when it grows. */
-function useOfflinePrefetch(entryCount) {
-  const isOffline = useIsOffline();
-  useEffect(() => {
-    if (isOffline || entryCount === undefined) return;
-    [buildWalletUrl('all'), WALLET_SUMMARY_URL, CONVERSATIONS_URL].forEach(refreshQuery);
-  }, [entryCount, isOffline]);
-}
-
 /** Picks up profile changes made on another device. */
 function useProfileSync() {
   const { data: user } = useQuery(OWN_PROFILE_URL);
@@ -64,7 +52,7 @@ export default function MainTabs({ navigation }) {
   const insets = useSafeAreaInsets();
   const { data: home } = useQuery(HOME_URL, { refreshWhenHidden: true });
   useInvitationRedirect(navigation);
-  useOfflinePrefetch(home?.entryCount);
+  useOfflinePrefetch(home);
   useProfileSync();
 
   function getTabOptions({ name, icon, getBadgeCount }) {

@@ -46,9 +46,9 @@ const POST_TASK_CONDITIONS = {
 const POST_TASK_TYPES = Object.keys(POST_TASK_CONDITIONS);
 
 function toPostTask(post, userId) {
-  const { id, title, kind, person, hours, applicantCount: count } = post;
+  const { id, title, kind, status, person, hours, applicantCount: count } = post;
   const type = POST_TASK_TYPES.find((taskType) => POST_TASK_CONDITIONS[taskType](post, userId));
-  return { id, type, post: { id, title, kind }, person, hours, count };
+  return { id, type, post: { id, title, kind, status }, person, hours, count };
 }
 
 /** Lists the actions that are pending on the caller, shown as "Needs you". */

@@ -1,3 +1,4 @@
+import { TRANSIENT_ERROR_CODES } from '@manita/rules/errors.js';
 import { messageSchema } from '@manita/rules/messages.js';
 import { z } from 'zod';
 import { loadActivityFrames } from '../activity/activities.js';
@@ -7,8 +8,6 @@ import {
   markConversationRead,
   sendMessage,
 } from '../chat/messages.js';
-
-const TRANSIENT_ERROR_CODES = ['rate_limited', 'unavailable', 'internal_error'];
 
 /** `message.refused` tells the client not to retry, so a transient failure must not use it. */
 function buildRefusalFrame({ id }, code) {

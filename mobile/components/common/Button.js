@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { activateTapGuard, useTapGuardStore } from '../../stores/tapGuardStore.js';
 import { layout } from '../../styles/layout.js';
 import { colors, MIN_TOUCH_SIZE, navyGradient, radii, spacing } from '../../styles/theme.js';
 import AppText from './AppText.js';
@@ -44,13 +45,20 @@ export default function Button({
   ...touchableProps
 }) {
   const { color, ...surface } = VARIANTS[variant];
+  const isGuarded = useTapGuardStore((state) => state.isActive && Boolean(mutation));
+
+  function handlePress() {
+    activateTapGuard();
+    onPress();
+  }
+
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || mutation?.isDisabled}
-      onPress={onPress}
-      style={[styles.button, surface, style]}
+      onPress={handlePress}
+      style={[styles.button, surface, isGuarded && styles.guarded, style]}
       {...touchableProps}
     >
       {variant === 'primary' && (
@@ -85,6 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     overflow: 'hidden',
   },
+  guarded: { pointerEvents: 'none' },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,6 +17,7 @@ export default function ListRow({
   tone,
   person,
   title = formatName(person),
+  titleLineCount,
   subtitle,
   subtitleLineCount = 4,
   trailing,
@@ -34,7 +35,9 @@ export default function ListRow({
     >
       {fontScale < LARGE_FONT_SCALE && leading}
       <View style={layout.fill}>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong" numberOfLines={titleLineCount}>
+          {title}
+        </AppText>
         {Boolean(subtitle) && (
           <AppText variant="caption" numberOfLines={subtitleLineCount}>
             {subtitle}

@@ -49,7 +49,7 @@ export default function PhotosField({ form }) {
           label={t('photos.add')}
           icon="images-outline"
           variant="secondary"
-          mutate={() => form.waitFor(addPhotos())}
+          mutate={() => form.trackUpload(addPhotos())}
         />
       )}
     </Field>

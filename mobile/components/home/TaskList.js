@@ -31,6 +31,7 @@ export default function TaskList({ tasks }) {
         icon={icon}
         tone={tone}
         title={t(`tasks.${type}`, { name: person && formatName(person), hours, count })}
+        subtitleLineCount={2}
         subtitle={post?.title ?? community.name}
         onPress={() => navigation.navigate(screenName, params)}
       />

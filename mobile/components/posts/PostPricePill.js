@@ -4,6 +4,19 @@ import Pill from '../common/Pill.js';
 
 export default function PostPricePill({ post }) {
   const { t } = useTranslation();
-  const hours = post.paidHours || post.owedHours || post.estHours || post.credits;
-  return <Pill tone="gold" icon="time" label={hours ? formatHours(hours) : t('post.free')} />;
+  if (post.kind === 'job')
+    return (
+      <Pill
+        tone="gold"
+        icon="time"
+        label={formatHours(post.paidHours || post.owedHours || post.estHours)}
+      />
+    );
+  return (
+    <Pill
+      tone="gold"
+      icon="pricetag"
+      label={t(post.credits ? 'post.price' : 'post.free', { hours: post.credits })}
+    />
+  );
 }

@@ -22,7 +22,9 @@ export default function ProfilePhotoField({ form }) {
         <MutationButton
           label={t(photoUrl ? 'photos.change' : 'photos.addOne')}
           variant="secondary"
-          mutate={() => form.waitFor(pickAndUploadPhotos({ maxCount: 1, onUploaded: setPhotoUrl }))}
+          mutate={() =>
+            form.trackUpload(pickAndUploadPhotos({ maxCount: 1, onUploaded: setPhotoUrl }))
+          }
         />
         {photoUrl && (
           <Button label={t('photos.remove')} variant="text" onPress={() => setPhotoUrl(null)} />

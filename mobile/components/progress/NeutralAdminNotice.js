@@ -9,11 +9,17 @@ export default function NeutralAdminNotice({ text, communityId, canPromote }) {
   const navigation = useNavigation();
   return (
     <Notice tone="gold" text={text}>
-      {canPromote && (
+      {canPromote ? (
         <Button
           label={t('leave.lastAdmin.button')}
           variant="text"
           onPress={() => navigation.navigate('Members', { communityId })}
+        />
+      ) : (
+        <Button
+          label={t('support.newTicket')}
+          variant="text"
+          onPress={() => navigation.navigate('NewTicket')}
         />
       )}
     </Notice>

@@ -74,6 +74,11 @@ export function RuleButton({ job }) {
   return <SheetButton label={t('dispute.rule')} renderContent={() => <RulingForm job={job} />} />;
 }
 
+function getGiveWayMessageKey({ budget }, hours) {
+  if (hours === 0) return 'dispute.giveWayToNothingMessage';
+  return hours > budget?.spendable ? 'dispute.giveWayOverdueMessage' : 'dispute.giveWayMessage';
+}
+
 export function GiveWayButton({ job }) {
   const { t } = useTranslation();
   const hours = getConcessionHours({ ...job, disputeHours: job.dispute.hours }, useCurrentUserId());
@@ -81,9 +86,7 @@ export function GiveWayButton({ job }) {
     <ConfirmButton
       label={t('dispute.giveWay', { hours })}
       variant="secondary"
-      message={t(hours > 0 ? 'dispute.giveWayMessage' : 'dispute.giveWayToNothingMessage', {
-        hours,
-      })}
+      message={t(getGiveWayMessageKey(job, hours), { hours })}
       mutate={() => sendJobAction(job.id, 'resolve', { hours })}
     />
   );
@@ -120,7 +123,7 @@ export function JobReceiptButton({ job }) {
 export function AskAgainButton({ job }) {
   const { t } = useTranslation();
   if (!job.viewer.isMember || job.helper.displayName === FORMER_MEMBER_NAME) return null;
-  const template = pick(job, ['title', 'description', 'skills', 'estHours', 'placeText']);
+  const template = pick(job, ['id', 'title', 'description', 'skills', 'estHours', 'placeText']);
   return (
     <HireButton
       label={t('progress.askAgain')}

@@ -36,6 +36,7 @@ export default function TransactionRow({
       icon={isPayment ? POST_KIND_ICONS[kind] : 'arrow-undo'}
       tone={isIncoming ? 'teal' : 'navy'}
       title={post?.title ?? t(`post.kinds.${kind}`)}
+      titleLineCount={2}
       subtitle={joinDetails(
         !isPayment && t(`receipt.types.${type}`),
         parties,

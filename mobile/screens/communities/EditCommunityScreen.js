@@ -1,6 +1,7 @@
 import { communityUpdateSchema } from '@manita/rules/communities.js';
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { buildCommunityUrl, updateCommunity } from '../../api/communityApi.js';
@@ -18,12 +19,14 @@ function EditCommunityForm({ community }) {
     schema: communityUpdateSchema,
     defaultValues: pick(community, Object.keys(communityUpdateSchema.shape)),
     draftKey: `community.${community.id}`,
+    savesEditsOnly: true,
     save: (values) => updateCommunity(community.id, values),
     onSuccess: () => navigation.goBack(),
   });
+  const [initialJoinMode] = useState(community.joinMode);
   const joinMode = useWatch({ control: form.control, name: 'joinMode' });
   const willAdmitRequests =
-    joinMode === 'open' && community.joinMode !== 'open' && community.pendingCount > 0;
+    joinMode === 'open' && initialJoinMode !== 'open' && community.pendingCount > 0;
 
   return (
     <FormScreen title={t('admin.editDetails')} form={form} submitLabel={t('common.save')}>

@@ -44,7 +44,6 @@ export default function InviteScreen({ route }) {
 
   return (
     <ScrollScreen title={t('invite.title')} footer={footer}>
-      <Hero title={community?.name ?? t('community.title')} subtitle={t('invite.text')} />
       <Card>
         <View accessible role="img" aria-label={t('invite.qrCode')} style={styles.code}>
           <QRCode value={link} size={QR_CODE_SIZE} color={colors.navyDeep} />
@@ -53,6 +52,7 @@ export default function InviteScreen({ route }) {
           {link}
         </AppText>
       </Card>
+      <Hero title={community?.name ?? t('community.title')} subtitle={t('invite.text')} />
       {community?.joinMode === 'approval' && <Notice text={t('invite.needsApproval')} />}
     </ScrollScreen>
   );

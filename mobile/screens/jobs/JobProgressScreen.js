@@ -9,6 +9,7 @@ import ListRow from '../../components/common/ListRow.js';
 import PersonRow from '../../components/common/PersonRow.js';
 import PlaceholderScreen from '../../components/common/PlaceholderScreen.js';
 import ScrollScreen from '../../components/common/ScrollScreen.js';
+import PostFacts from '../../components/posts/PostFacts.js';
 import JobTimeline from '../../components/progress/JobTimeline.js';
 import { PROGRESS_ACTIONS } from '../../components/progress/progressActions.js';
 import ProgressNotices from '../../components/progress/ProgressNotices.js';
@@ -64,6 +65,7 @@ export default function JobProgressScreen({ navigation, route }) {
           subtitle={job.community.name}
           onPress={() => navigation.navigate('PostDetail', { postId })}
         />
+        <PostFacts post={job} />
         {role !== 'author' && (
           <PersonRow person={job.author} subtitle={t('progress.roles.author')} />
         )}

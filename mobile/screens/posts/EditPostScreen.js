@@ -18,6 +18,7 @@ function EditPostForm({ post }) {
     schema,
     defaultValues: pick(post, Object.keys(schema.shape)),
     draftKey: `post.${post.id}`,
+    savesEditsOnly: true,
     save: (values) => editPost(post.id, values),
     onSuccess: () => navigation.goBack(),
   });

@@ -25,11 +25,8 @@ export default function ProfileEditScreen({ navigation, route }) {
     schema: profileUpdateSchema,
     defaultValues: pick(user, EDITABLE_FIELDS),
     draftKey: 'profile',
-    save: updateOwnProfile,
-    onSuccess(profile) {
-      setCurrentUser(profile);
-      if (!isSetup) navigation.goBack();
-    },
+    save: (values) => updateOwnProfile(values).then(setCurrentUser),
+    onSuccess: isSetup ? undefined : () => navigation.goBack(),
   });
 
   return (

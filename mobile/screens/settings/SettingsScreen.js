@@ -54,8 +54,7 @@ export default function SettingsScreen({ navigation }) {
         variant="caution"
         message={t('settings.deleteMessage')}
         confirmLabel={t('settings.deleteForever')}
-        mutate={deleteAccount}
-        onSuccess={forgetAccount}
+        mutate={() => deleteAccount().then(forgetAccount)}
       />
     </ScrollScreen>
   );

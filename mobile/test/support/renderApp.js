@@ -2,11 +2,12 @@ import { createFakeBackend } from '@manita/dev/fake/createFakeBackend.js';
 import { createMemberFactory } from '@manita/dev/fixtures/memberFactory.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createApp } from '../../App.js';
 import { deviceParts } from '../../device/deviceParts.js';
 import { clearQueries } from '../../services/queries.js';
+import { useTapGuardStore } from '../../stores/tapGuardStore.js';
 
 export function createTestBackend() {
   const backend = createFakeBackend();
@@ -54,6 +55,7 @@ export async function tap(...names) {
   for (const name of names) {
     const [control] = await screen.findAllByText(name);
     await act(async () => fireEvent.press(control));
+    await waitFor(() => expect(useTapGuardStore.getState().isActive).toBe(false));
   }
 }
 
