@@ -1,34 +1,26 @@
-import { TRANSIENT_ERROR_CODES } from '@manita/rules/errors.js';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { refreshQuery, subscribeToQuery } from '../services/queries.js';
 import { findCachedListItem, useCacheStore } from '../stores/cacheStore.js';
 import { useIsOffline } from '../stores/connectionStore.js';
 
-const RETRY_DELAY_MS = 5000;
 const OFFLINE_ERROR = { code: 'offline' };
 
 /**
  * The one way to read: returns cached `data` at once, and refreshes it while the screen is focused.
  * A null `url` reads nothing.
  */
-export function useQuery(url, { refreshWhenHidden = false } = {}) {
-  const isActive = useIsFocused() || refreshWhenHidden;
+export function useQuery(url) {
   const isOffline = useIsOffline();
   const data = useCacheStore((state) => state.entries[url]);
   const error = useCacheStore((state) => state.errors[url]);
 
-  const canRefresh = Boolean(url) && isActive && !isOffline;
-  useEffect(() => {
-    if (canRefresh) return subscribeToQuery(url);
-  }, [url, canRefresh]);
-
-  useEffect(() => {
-    const isTransient = error?.code === 'network' || TRANSIENT_ERROR_CODES.includes(error?.code);
-    if (!canRefresh || !isTransient) return;
-    const timer = setTimeout(() => refreshQuery(url), RETRY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [url, canRefresh, error]);
+  // Not `useIsFocused`, which would render both screens again on every tab switch.
+  useFocusEffect(
+    useCallback(() => {
+      if (url && !isOffline) return subscribeToQuery(url);
+    }, [url, isOffline]),
+  );
 
   return { url, data, error: isOffline ? OFFLINE_ERROR : error, refresh: () => refreshQuery(url) };
 }

@@ -50,7 +50,7 @@ function useProfileSync() {
 export default function MainTabs({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { data: home } = useQuery(HOME_URL, { refreshWhenHidden: true });
+  const { data: home } = useQuery(HOME_URL);
   useInvitationRedirect(navigation);
   useOfflinePrefetch(home);
   useProfileSync();

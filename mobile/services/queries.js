@@ -1,4 +1,5 @@
-import { isEqual, throttle } from 'es-toolkit';
+import { TRANSIENT_ERROR_CODES } from '@manita/rules/errors.js';
+import { throttle } from 'es-toolkit';
 import { apiClient } from '../api/apiClient.js';
 import { getCachedData, useCacheStore, writeCacheEntry } from '../stores/cacheStore.js';
 import {
@@ -9,7 +10,11 @@ import {
 } from '../utils/pagedLists.js';
 
 const LIVE_REFRESH_INTERVAL_MS = 400;
+const RETRY_DELAY_MS = 5000;
 const NO_ACCESS_STATUSES = [403, 404];
+
+// Lets cached data paint before its refresh competes for the JavaScript thread.
+const CACHED_PAINT_DELAY_MS = 100;
 
 const activeSubscriptions = new Set();
 const pendingRefreshes = new Map();
@@ -35,6 +40,20 @@ export function setQueryData(url, data) {
   writeIfCurrent(url, takeSequenceNumber(), { data });
 }
 
+function scheduleRefresh(subscription, delayMs) {
+  const { url } = subscription;
+  clearTimeout(subscription.timer);
+  subscription.timer = setTimeout(() => {
+    if (!pendingRefreshes.has(url)) refreshQuery(url);
+  }, delayMs);
+}
+
+function scheduleRetry(url) {
+  for (const subscription of activeSubscriptions) {
+    if (subscription.url === url) scheduleRefresh(subscription, RETRY_DELAY_MS);
+  }
+}
+
 async function fetchIntoCache(url) {
   const startedAt = takeSequenceNumber();
   try {
@@ -44,10 +63,12 @@ async function fetchIntoCache(url) {
     const cachedData = getCachedData(url);
     const data = mergeRefreshedData(cachedData, freshData);
     // Keeping the same object spares every subscriber a render.
-    writeIfCurrent(url, startedAt, { data: isEqual(data, cachedData) ? cachedData : data });
+    const isUnchanged = JSON.stringify(data) === JSON.stringify(cachedData);
+    writeIfCurrent(url, startedAt, { data: isUnchanged ? cachedData : data });
   } catch (error) {
     const data = NO_ACCESS_STATUSES.includes(error.status) ? undefined : getCachedData(url);
     writeIfCurrent(url, startedAt, { data, error });
+    if (error.code === 'network' || TRANSIENT_ERROR_CODES.includes(error.code)) scheduleRetry(url);
   }
 }
 
@@ -79,8 +100,11 @@ export async function fetchNextPage(url) {
 export function subscribeToQuery(url) {
   const subscription = { url };
   activeSubscriptions.add(subscription);
-  if (!pendingRefreshes.has(url)) refreshQuery(url);
-  return () => activeSubscriptions.delete(subscription);
+  scheduleRefresh(subscription, getCachedData(url) ? CACHED_PAINT_DELAY_MS : 0);
+  return () => {
+    clearTimeout(subscription.timer);
+    activeSubscriptions.delete(subscription);
+  };
 }
 
 export function refreshActiveQueries() {
@@ -97,6 +121,7 @@ export function clearQueries() {
   clearedAt = takeSequenceNumber();
   writtenAtByUrl.clear();
   pendingRefreshes.clear();
+  for (const { timer } of activeSubscriptions) clearTimeout(timer);
   activeSubscriptions.clear();
   useCacheStore.setState({ entries: {}, errors: {} });
   useCacheStore.persist.clearStorage();

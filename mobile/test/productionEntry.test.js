@@ -2,6 +2,7 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
+import { platform } from '../services/platform.js';
 import { tap } from './support/renderApp.js';
 
 import '../index.js';
@@ -24,6 +25,9 @@ jest.mock('expo-constants', () => {
 });
 
 const [[App]] = registerRootComponent.mock.calls;
+
+// Answers the health probe without a network.
+platform.apiAdapter = async () => ({ status: 200 });
 
 test('the production entry renders Sign-in', async () => {
   render(<App />);

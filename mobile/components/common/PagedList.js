@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useBusyAction } from '../../hooks/useBusyAction.js';
@@ -8,6 +9,11 @@ import { colors, spacing } from '../../styles/theme.js';
 import { getItemKey } from '../../utils/pagedLists.js';
 import Button from './Button.js';
 import QueryPlaceholder from './QueryPlaceholder.js';
+
+// In screen heights. Rows far below the fold are not mounted until the list is scrolled.
+const RESTING_WINDOW_SIZE = 2;
+const SCROLLING_WINDOW_SIZE = 7;
+const INITIAL_ROWS_BELOW_HEADER = 4;
 
 function NextPageStatus({ nextPage }) {
   const { t } = useTranslation();
@@ -31,6 +37,7 @@ export default function PagedList({
   renderItem,
   inverted = false,
 }) {
+  const [windowSize, setWindowSize] = useState(RESTING_WINDOW_SIZE);
   const isOffline = useIsOffline();
   const pullToRefresh = useBusyAction(refreshActiveQueries);
   const nextPage = useBusyAction(() => fetchNextPage(query.url));
@@ -51,7 +58,9 @@ export default function PagedList({
       refreshing={pullToRefresh.isBusy}
       onRefresh={inverted ? undefined : pullToRefresh.run}
       tabIndex={0}
-      windowSize={7}
+      windowSize={windowSize}
+      onScroll={() => setWindowSize(SCROLLING_WINDOW_SIZE)}
+      initialNumToRender={header ? INITIAL_ROWS_BELOW_HEADER : undefined}
       // Clipping would detach a focused field or a map in the header on Android.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
