@@ -25,6 +25,7 @@ export default defineConfig([
   { files: ['**/*.cjs'], languageOptions: { sourceType: 'commonjs' } },
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'max-lines': ['error', 250],
       'no-nested-ternary': 'error',

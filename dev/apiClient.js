@@ -20,16 +20,16 @@ async function sendOverHttp(baseUrl, { method, path, token, body }) {
  */
 export function createApiClient(backend, token) {
   const { handleRequest = (apiRequest) => sendOverHttp(backend.url, apiRequest) } = backend;
-  const request = async (method, path, body) => handleRequest({ method, path, token, body });
+  const sendRequest = async (method, path, body) => handleRequest({ method, path, token, body });
 
   async function requestBody(method, path, body) {
-    const reply = await request(method, path, body);
+    const reply = await sendRequest(method, path, body);
     if (reply.status < 400) return reply.body;
     throw new Error(`${method} ${path} returned ${reply.status} ${JSON.stringify(reply.body)}`);
   }
 
   return {
-    request,
+    request: sendRequest,
     get: (path) => requestBody('GET', path),
     post: (path, body) => requestBody('POST', path, body),
     patch: (path, body) => requestBody('PATCH', path, body),

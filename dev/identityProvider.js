@@ -37,7 +37,7 @@ export async function startIdentityProvider({ host }) {
     });
   }
 
-  async function stop() {
+  async function stopProvider() {
     server.close().closeAllConnections();
     await once(server, 'close');
   }
@@ -47,5 +47,5 @@ export async function startIdentityProvider({ host }) {
     jwksUrl: `${issuer.url}/jwks`,
     audiences: [LOCAL_CLIENT_ID],
   };
-  return { url: issuer.url, verifierSettings, createIdToken, stop };
+  return { url: issuer.url, verifierSettings, createIdToken, stop: stopProvider };
 }

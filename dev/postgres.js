@@ -65,8 +65,9 @@ export async function ensureDatabase(databaseUrl, templateUrl) {
       return runAdminStatement(databaseUrl, sql);
     });
   } catch (error) {
-    if (!DUPLICATE_DATABASE_CODES.includes(error.code))
+    if (!DUPLICATE_DATABASE_CODES.includes(error.code)) {
       throw new DatabaseSetupError(databaseUrl, error);
+    }
   }
 }
 

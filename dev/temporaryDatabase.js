@@ -29,10 +29,10 @@ export async function startTemporaryBackend(options) {
   await ensureDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
   const backend = await startBackend({ databaseUrl, ...options });
 
-  async function stop() {
+  async function stopBackend() {
     await backend.stop();
     await dropDatabase(databaseUrl);
   }
 
-  return { ...backend, databaseUrl, stop };
+  return { ...backend, databaseUrl, stop: stopBackend };
 }

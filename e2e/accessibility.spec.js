@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { MIN_TOUCH_SIZE } from '@manita/mobile/styles/theme.js';
 import { expect } from '@playwright/test';
-import { defineSceneTests } from './screens/defineSceneTests.js';
+import { defineFlowTests } from './screens/defineFlowTests.js';
 
 function listSmallTargets(elements, minSize) {
   return elements
@@ -23,7 +23,7 @@ async function inspectScreen(page, screenName) {
   expect.soft(await targets.evaluateAll(listSmallTargets, MIN_TOUCH_SIZE), screenName).toEqual([]);
 }
 
-defineSceneTests({
+defineFlowTests({
   title: 'axe finds nothing serious and targets are 44 points',
   language: 'es',
   contextOptions: { viewport: { width: 320, height: 568 } },

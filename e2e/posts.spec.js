@@ -87,8 +87,9 @@ test('an experience is published, booked, unbooked, rebooked and cancelled', asy
   await guest.tapRow(community.name);
   await guest.openTab('Experiences');
   await guest.tapRow('River walk');
-  for (const buttonName of ['Book', 'Cancel booking', 'Book'])
+  for (const buttonName of ['Book', 'Cancel booking', 'Book']) {
     await guest.tapAndConfirm(buttonName);
+  }
   await host.expectText('Ben');
   await host.tap('Back');
   await host.tapAndConfirm('Cancel experience');

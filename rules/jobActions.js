@@ -49,8 +49,9 @@ export const JOB_ACTIONS = {
     authorize: requireAuthor,
     isRepeat: ({ job, input }) => job.helperId === input.helperId && job.status !== 'cancelled',
     validate({ job, input }) {
-      if (findApplicationState(job, input.helperId) !== 'applied')
+      if (findApplicationState(job, input.helperId) !== 'applied') {
         throw new AppError('wrong_state');
+      }
     },
   },
   release: {

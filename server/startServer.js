@@ -58,12 +58,17 @@ export async function startServer({
   await once(httpServer.listen(port, host), 'listening');
   const scheduler = startScheduler(context);
 
-  async function stop() {
+  async function stopServer() {
     socketServer.stop();
     await Promise.all([drainHttpServer(httpServer), scheduler.stop(), subscriber.stop()]);
     await publisher.waitUntilFlushed();
     await db.destroy();
   }
 
-  return { port: httpServer.address().port, context, runDueTasks: scheduler.runDueTasks, stop };
+  return {
+    port: httpServer.address().port,
+    context,
+    runDueTasks: scheduler.runDueTasks,
+    stop: stopServer,
+  };
 }

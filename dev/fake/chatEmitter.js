@@ -6,7 +6,7 @@ import { getConversationView, listUnreadMessages } from './chatRoutes.js';
 export function createChatEmitter(state) {
   const sockets = new Set();
 
-  function emit(userIds, frame) {
+  function emitFrame(userIds, frame) {
     for (const socket of sockets) {
       if (userIds.includes(socket.userId)) socket.onmessage?.({ data: JSON.stringify(frame) });
     }
@@ -14,7 +14,7 @@ export function createChatEmitter(state) {
 
   function emitUnreadCount(userId, conversationId) {
     const { unreadCount } = getConversationView(state, conversationId, userId);
-    emit([userId], {
+    emitFrame([userId], {
       type: 'unread.count',
       conversationId,
       unreadCount,
@@ -36,19 +36,20 @@ export function createChatEmitter(state) {
         ...delivery,
         sequenceNumber: state.messages.length + 1,
       });
-      emit(memberIds, { type: 'message.new', ...message, sender: state.getPerson(senderId) });
+      emitFrame(memberIds, { type: 'message.new', ...message, sender: state.getPerson(senderId) });
       emitUnreadCount(counterpart.id, content.conversationId);
     } catch ({ code }) {
-      emit([senderId], { type: 'message.refused', id: frame.id, code });
+      emitFrame([senderId], { type: 'message.refused', id: frame.id, code });
     }
   }
 
   function markRead(readerId, { conversationId }) {
     const { memberIds, messages } = getConversationView(state, conversationId, readerId);
     const readAt = new Date();
-    for (const message of messages.filter(({ recipientId }) => recipientId === readerId))
+    for (const message of messages.filter(({ recipientId }) => recipientId === readerId)) {
       message.readAt ??= readAt;
-    emit(memberIds, {
+    }
+    emitFrame(memberIds, {
       type: 'message.read',
       conversationId,
       readerId,
@@ -61,7 +62,7 @@ export function createChatEmitter(state) {
   const frameHandlers = {
     'message.send': sendMessage,
     'message.read': markRead,
-    ping: (userId) => emit([userId], { type: 'pong' }),
+    ping: (userId) => emitFrame([userId], { type: 'pong' }),
   };
 
   return function createSocket(_url, [_protocol, userId]) {

@@ -19,8 +19,9 @@ export class FakeState {
     this.recordCount += 1;
     const id = values.id ?? `00000000-0000-4000-8000-${String(this.recordCount).padStart(12, '0')}`;
     const collection = this[collectionName];
-    if (!collection.some((record) => record.id === id))
+    if (!collection.some((record) => record.id === id)) {
       collection.push({ createdAt: new Date(), ...values, id });
+    }
     return this.find(collectionName, id);
   }
 

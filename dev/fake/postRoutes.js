@@ -27,8 +27,9 @@ function toPostView(state, post, user) {
 
 function createPost(state, { user, body }) {
   const content = parseInput(newPostSchema, body);
-  if (!state.getActor(content.communityId, user.id).isMember)
+  if (!state.getActor(content.communityId, user.id).isMember) {
     throw new AppError('membership_required');
+  }
   const defaults = {
     status: 'open',
     skills: [],
@@ -121,8 +122,9 @@ function createJobRoute(actionName) {
       actor: state.getActor(job.communityId, user.id),
       now: new Date(),
     };
-    if (!checkJobAction(actionName, attempt).isRepeat)
+    if (!checkJobAction(actionName, attempt).isRepeat) {
       Object.assign(job, JOB_EFFECTS[actionName](attempt, state));
+    }
     return toPostView(state, job, user);
   };
 }

@@ -10,23 +10,26 @@ const HISTORY_JOB_COUNT = 12;
 const HISTORY_INTERVAL_MS = 7 * DAY_MS;
 const HISTORY_HOURS = [2, 1.5, 1, 3, 0.75, 2.5];
 
-async function startTimebank(story, people) {
-  const cast = mapValues(story.cast, (personKey) => people[personKey]);
-  const { founder, handy, coAdmin, techie, musician } = cast;
+async function startTimebank(content, people) {
+  const usersByRole = mapValues(content.usersByRole, (personKey) => people[personKey]);
+  const { founder, firstMember, coAdmin, secondMember, debtor } = usersByRole;
   const community = await createCommunity(founder, {
-    ...story.community,
-    members: [handy, coAdmin, techie, musician],
+    ...content.community,
+    members: [firstMember, coAdmin, secondMember, debtor],
   });
   await founder.post(`/communities/${community.id}/members/${coAdmin.id}/promote`);
-  for (const fields of story.neighbours) await createCommunity(techie, fields);
-  return { story, cast, community };
+  for (const fields of content.nearbyCommunities) await createCommunity(secondMember, fields);
+  return { content, usersByRole, community };
 }
 
 /** The founder alternately pays and is paid, so that their balance moves both ways. */
-function addPastJob({ story, cast, community }, index) {
-  const partner = [cast.handy, cast.techie, cast.coAdmin][index % 3];
-  const [payer, recipient] = index % 2 === 0 ? [cast.founder, partner] : [partner, cast.founder];
-  const title = story.pastJobs[index % story.pastJobs.length];
+function addPastJob({ content, usersByRole, community }, index) {
+  const partner = [usersByRole.firstMember, usersByRole.secondMember, usersByRole.coAdmin][
+    index % 3
+  ];
+  const [payer, recipient] =
+    index % 2 === 0 ? [usersByRole.founder, partner] : [partner, usersByRole.founder];
+  const title = content.pastJobs[index % content.pastJobs.length];
   return payHours(community, {
     payer,
     recipient,
@@ -40,19 +43,23 @@ export async function loadSampleData(backend) {
   await backend.advanceClock(-HISTORY_JOB_COUNT * HISTORY_INTERVAL_MS);
 
   const people = {};
-  for (const [key, profile] of Object.entries(PEOPLE))
+  for (const [key, profile] of Object.entries(PEOPLE)) {
     people[key] = await signInMember(backend, profile.displayName, profile);
+  }
   const timebanks = {};
-  for (const [language, story] of Object.entries(TIMEBANKS))
-    timebanks[language] = await startTimebank(story, people);
+  for (const [language, content] of Object.entries(TIMEBANKS)) {
+    timebanks[language] = await startTimebank(content, people);
+  }
 
   for (const index of range(HISTORY_JOB_COUNT)) {
-    for (const timebank of Object.values(timebanks))
+    for (const timebank of Object.values(timebanks)) {
       timebank.lastPaidJob = await addPastJob(timebank, index);
+    }
     await backend.advanceClock(HISTORY_INTERVAL_MS);
   }
-  for (const person of Object.values(people))
+  for (const person of Object.values(people)) {
     await person.post('/activity/seen', { lastId: Number.MAX_SAFE_INTEGER });
+  }
   for (const timebank of Object.values(timebanks)) await addCurrentActivity(backend, timebank);
   return timebanks;
 }

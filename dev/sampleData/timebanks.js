@@ -1,12 +1,12 @@
-/** Each timebank has the same story in its own language. `cast` gives each role a key of PEOPLE. */
+/** Each timebank has the same records in its own language. `usersByRole` gives each role a key of PEOPLE. */
 export const TIMEBANKS = {
   en: {
-    cast: {
+    usersByRole: {
       founder: 'alice',
-      handy: 'ben',
+      firstMember: 'ben',
       coAdmin: 'priya',
-      techie: 'tom',
-      musician: 'grace',
+      secondMember: 'tom',
+      debtor: 'grace',
       newcomer: 'sam',
     },
     community: {
@@ -18,7 +18,7 @@ export const TIMEBANKS = {
       radiusKm: 5,
       joinMode: 'approval',
     },
-    neighbours: [
+    nearbyCommunities: [
       { name: 'Southville Skill Swap', centerLat: 51.44, centerLng: -2.6, radiusKm: 2 },
       { name: 'Bath Time Exchange', centerLat: 51.375, centerLng: -2.362, radiusKm: 10 },
     ],
@@ -77,12 +77,12 @@ export const TIMEBANKS = {
     ticket: { subject: 'Can two timebanks merge?', body: 'Southville asked us about it.' },
   },
   es: {
-    cast: {
+    usersByRole: {
       founder: 'lucia',
-      handy: 'mateo',
+      firstMember: 'mateo',
       coAdmin: 'carmen',
-      techie: 'youssef',
-      musician: 'pilar',
+      secondMember: 'youssef',
+      debtor: 'pilar',
       newcomer: 'ines',
     },
     community: {
@@ -94,7 +94,7 @@ export const TIMEBANKS = {
       radiusKm: 5,
       joinMode: 'approval',
     },
-    neighbours: [
+    nearbyCommunities: [
       { name: 'Manos de la Macarena', centerLat: 37.405, centerLng: -5.98, radiusKm: 2 },
       { name: 'Horas de Alcalá', centerLat: 37.338, centerLng: -5.84, radiusKm: 10 },
     ],

@@ -1,5 +1,5 @@
 import { resolveProjectPath } from '@manita/dev/projectPath.js';
-import { defineSceneTests } from './defineSceneTests.js';
+import { defineFlowTests } from './defineFlowTests.js';
 
 const SETTLE_DELAY_MS = 400;
 
@@ -54,7 +54,7 @@ for (const { title, language, viewport, hasLargeText } of VARIANTS) {
     await page.setViewportSize(viewport);
   }
 
-  defineSceneTests({
+  defineFlowTests({
     title,
     language,
     contextOptions: { viewport, deviceScaleFactor: 2 },

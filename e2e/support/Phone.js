@@ -67,8 +67,9 @@ export class Phone {
   }
 
   async fill(valuesByLabel) {
-    for (const [label, value] of Object.entries(valuesByLabel))
+    for (const [label, value] of Object.entries(valuesByLabel)) {
       await this.findField(label).fill(value);
+    }
   }
 
   async expectText(...texts) {

@@ -30,10 +30,10 @@ export async function startWebStack() {
     response.send(page),
   );
 
-  async function stop() {
+  async function stopServers() {
     webServer.close().closeAllConnections();
     await backend.stop();
   }
 
-  return { ...backend, appUrl, stop };
+  return { ...backend, appUrl, stop: stopServers };
 }

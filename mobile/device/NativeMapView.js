@@ -39,8 +39,9 @@ export default function NativeMapView({
   }, [isReady, viewport]);
 
   function handlePress({ nativeEvent: { action, coordinate } }) {
-    if (action !== 'marker-press')
+    if (action !== 'marker-press') {
       onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+    }
   }
 
   function handleRegionChange({ latitude, longitude, latitudeDelta }) {

@@ -99,8 +99,9 @@ export function useAppForm(options) {
     },
 
     setValues(values) {
-      for (const [name, value] of Object.entries(values))
+      for (const [name, value] of Object.entries(values)) {
         setValue(name, value, { shouldValidate: hasFieldErrors });
+      }
     },
 
     discardDraft() {

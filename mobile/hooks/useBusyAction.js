@@ -4,7 +4,7 @@ import { useState } from 'react';
 export function useBusyAction(action) {
   const [status, setStatus] = useState('idle');
 
-  async function run() {
+  async function runAction() {
     if (status === 'busy') return;
     setStatus('busy');
     setStatus(
@@ -15,5 +15,5 @@ export function useBusyAction(action) {
     );
   }
 
-  return { run, isBusy: status === 'busy', hasFailed: status === 'failed' };
+  return { run: runAction, isBusy: status === 'busy', hasFailed: status === 'failed' };
 }

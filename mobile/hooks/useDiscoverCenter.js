@@ -17,7 +17,7 @@ export function useDiscoverCenter() {
     setHasRequestedLocation(false);
   }
 
-  async function locate() {
+  async function centerOnDevice() {
     setHasRequestedLocation(true);
     if (await location.requestPosition()) setChosenCenter(null);
   }
@@ -33,6 +33,6 @@ export function useDiscoverCenter() {
     // Someone who has said no to location is not reminded of it while there is another centre.
     locationStatus: hasRequestedLocation || !center ? location.status : undefined,
     chooseCenter,
-    locate,
+    centerOnDevice,
   };
 }

@@ -15,7 +15,7 @@ export function useMutation(mutate, { onSuccess, onError } = {}) {
   const isRunningRef = useRef(false);
   const [state, setState] = useState({ isPending: false, error: null });
 
-  async function run(input) {
+  async function runMutation(input) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setState({ isPending: true, error: null });
@@ -36,5 +36,5 @@ export function useMutation(mutate, { onSuccess, onError } = {}) {
     setState({ isPending: false, error });
   }
 
-  return { ...state, run, isDisabled: isOffline };
+  return { ...state, run: runMutation, isDisabled: isOffline };
 }

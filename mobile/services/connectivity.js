@@ -11,12 +11,12 @@ function createHealthProbe() {
   let retryTimer;
   let activeProbe = null;
 
-  function cancel() {
+  function cancelProbe() {
     clearTimeout(retryTimer);
     activeProbe = null;
   }
 
-  async function run() {
+  async function runProbe() {
     if (activeProbe) return;
     clearTimeout(retryTimer);
     const probe = apiClient.get('/health', { timeout: PROBE_TIMEOUT_MS }).then(
@@ -29,10 +29,10 @@ function createHealthProbe() {
 
     activeProbe = null;
     useConnectionStore.setState({ isOffline: !isReachable });
-    if (!isReachable) retryTimer = setTimeout(run, PROBE_RETRY_DELAY_MS);
+    if (!isReachable) retryTimer = setTimeout(runProbe, PROBE_RETRY_DELAY_MS);
   }
 
-  return { run, cancel };
+  return { run: runProbe, cancel: cancelProbe };
 }
 
 /** Keeps the connection store current. Returns the function that stops. */

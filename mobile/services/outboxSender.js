@@ -29,10 +29,10 @@ export function startOutboxSender(sendFrame) {
     if (findNextMessage()?.id !== sentMessageId) sendNextMessage();
   });
 
-  function stop() {
+  function stopSender() {
     clearTimeout(resendTimer);
     unsubscribe();
   }
 
-  return { sendNextMessage, stop };
+  return { sendNextMessage, stop: stopSender };
 }

@@ -22,8 +22,9 @@ useSessionStore.subscribe((session, previousSession) => {
 
 export async function restoreSession() {
   // The iOS keychain outlives the app, so a token without a stored user is from an earlier install.
-  if (useSessionStore.getState().user)
+  if (useSessionStore.getState().user) {
     useSessionStore.setState({ token: await platform.tokenStore.read() });
+  }
 }
 
 export async function signIn() {

@@ -13,7 +13,7 @@ export function openSocketConnection({ token, onOpen, onFrame, onSessionEnded })
   let reconnectTimer;
   let pingTimer;
 
-  function close() {
+  function closeSocket() {
     isOpen = false;
     clearTimeout(reconnectTimer);
     clearInterval(pingTimer);
@@ -23,12 +23,12 @@ export function openSocketConnection({ token, onOpen, onFrame, onSessionEnded })
     closingSocket.close();
   }
 
-  function reconnect() {
-    close();
+  function scheduleReconnect() {
+    closeSocket();
     const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
     failureCount += 1;
     // Jitter keeps every client from returning at once after a server restart.
-    reconnectTimer = setTimeout(connect, delayMs * (0.5 + Math.random() / 2));
+    reconnectTimer = setTimeout(openSocket, delayMs * (0.5 + Math.random() / 2));
   }
 
   /** Returns whether the frame was handed to an open socket. */
@@ -37,7 +37,7 @@ export function openSocketConnection({ token, onOpen, onFrame, onSessionEnded })
     return isOpen;
   }
 
-  function connect() {
+  function openSocket() {
     let isAwaitingReply = true;
     socket = platform.createSocket(platform.apiUrl.replace(/^http/, 'ws') + SOCKET_PATH, [
       SOCKET_PROTOCOL,
@@ -54,15 +54,15 @@ export function openSocketConnection({ token, onOpen, onFrame, onSessionEnded })
       onFrame(JSON.parse(data));
     };
     socket.onclose = ({ code }) =>
-      code === SESSION_ENDED_CLOSE_CODE ? onSessionEnded() : reconnect();
+      code === SESSION_ENDED_CLOSE_CODE ? onSessionEnded() : scheduleReconnect();
 
     // A mobile connection can die without a close event.
     pingTimer = setInterval(() => {
-      if (isAwaitingReply) reconnect();
+      if (isAwaitingReply) scheduleReconnect();
       else isAwaitingReply = sendFrame({ type: 'ping' });
     }, PING_INTERVAL_MS);
   }
 
-  connect();
-  return { sendFrame, close };
+  openSocket();
+  return { sendFrame, close: closeSocket };
 }

@@ -9,7 +9,7 @@ import PositionPicker from '../components/places/PositionPicker.js';
 import { deviceParts } from '../device/deviceParts.js';
 import { pickAndUploadPhotos } from '../services/photoPicker.js';
 import { platform } from '../services/platform.js';
-import { tap } from './support/renderApp.js';
+import { pressText } from './support/renderApp.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -58,7 +58,7 @@ test('a permission refused for good leads to the phone settings', async () => {
     canAskAgain: false,
   });
   render(<PositionPicker />);
-  await tap('Use my location', 'Open phone settings');
+  await pressText('Use my location', 'Open phone settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
@@ -69,7 +69,7 @@ test("the device's position is rounded to 3 decimals", async () => {
   });
   const onDevicePosition = jest.fn();
   render(<PositionPicker onDevicePosition={onDevicePosition} />);
-  await tap('Use my location');
+  await pressText('Use my location');
   expect(onDevicePosition).toHaveBeenCalledWith({ lat: 37.389, lng: -5.984 });
 });
 

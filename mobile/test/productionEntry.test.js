@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { platform } from '../services/platform.js';
-import { tap } from './support/renderApp.js';
+import { pressText } from './support/renderApp.js';
 
 import '../index.js';
 
@@ -36,7 +36,7 @@ test('the production entry renders Sign-in', async () => {
 
 test("signing in opens Google with this platform's client id, PKCE and the app's redirect", async () => {
   render(<App />);
-  await tap('Continue with Google');
+  await pressText('Continue with Google');
   await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
 
   const [endpoint, query] = openAuthSessionAsync.mock.lastCall[0].split('?');

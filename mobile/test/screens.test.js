@@ -7,7 +7,7 @@ import {
   renderApp,
   setAppState,
   setConnected,
-  tap,
+  pressText,
   typeInto,
 } from './support/renderApp.js';
 
@@ -32,9 +32,9 @@ test.each([
 ])('a job typed with "%s" hours is published with %d', async (text, estHours) => {
   const { community, admin } = await backend.createTimebank();
   await renderApp(backend, admin);
-  await tap('Ask for help', 'Walk my dog');
+  await pressText('Ask for help', 'Walk my dog');
   await typeInto('Estimated hours', text);
-  await tap('Publish');
+  await pressText('Publish');
   await screen.findByText('Cancel job');
   expect((await admin.get(`/posts?communityId=${community.id}&kind=job`)).items).toMatchObject([
     { estHours },
@@ -44,11 +44,11 @@ test.each([
 test("a tap on the native map sets a new community's centre", async () => {
   const founder = await backend.createMember();
   await renderApp(backend, founder);
-  await tap('Start a timebank');
+  await pressText('Start a timebank');
   await typeInto('Name', 'Riverside Helpers');
   const nativeEvent = { coordinate: { latitude: 43.1544, longitude: -4.6206 } };
   await act(async () => fireEvent.press(screen.UNSAFE_getByType('MapView'), { nativeEvent }));
-  await tap('Start timebank');
+  await pressText('Start timebank');
   await screen.findByText('Board');
   expect((await founder.get('/home')).communities).toMatchObject([
     { centerLat: 43.154, centerLng: -4.621 },
@@ -62,18 +62,18 @@ test('an unaffordable confirm shows "Not enough credits"', async () => {
   });
   await renderApp(backend, author);
   await act(async () => navigationRef.navigate('JobProgress', { postId: job.id }));
-  await tap('Confirm hours', /^Pay 2/);
+  await pressText('Confirm hours', /^Pay 2/);
   expect(await screen.findByText('Not enough credits')).toBeOnTheScreen();
 });
 
 test("Android's back button closes a sheet, whose text is kept", async () => {
   const { other, job } = await createJobFixture(backend);
   await renderApp(backend, other);
-  await tap(job.title, 'Add a note');
+  await pressText(job.title, 'Add a note');
   await typeInto(/^Note for/, 'Saturday');
   await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
   expect(screen.queryByLabelText(/^Note for/)).toBeNull();
-  await tap('Add a note');
+  await pressText('Add a note');
   expect(screen.getByLabelText(/^Note for/)).toHaveDisplayValue('Saturday');
 });
 

@@ -37,10 +37,12 @@ const JOB_PROGRESS_TYPES = [
 ];
 
 function getDestination({ type, post, community, actor }) {
-  if (post)
+  if (post) {
     return [JOB_PROGRESS_TYPES.includes(type) ? 'JobProgress' : 'PostDetail', { postId: post.id }];
-  if (type === 'join_requested')
+  }
+  if (type === 'join_requested') {
     return ['Members', { communityId: community.id, status: 'pending' }];
+  }
   if (community) return ['CommunityDetail', { communityId: community.id }];
   return actor ? ['MemberProfile', { userId: actor.id }] : ['Support'];
 }

@@ -37,8 +37,9 @@ function listDisputeSteps({ dispute, ruling, author, helper, status }) {
 }
 
 function getFinalStep({ status, closedAt, paidHours, helper }) {
-  if (status === 'completed')
+  if (status === 'completed') {
     return { key: 'paid', time: closedAt, hours: paidHours, person: helper };
+  }
   return status === 'cancelled' ? { key: 'cancelled', time: closedAt } : { key: 'awaitingPayment' };
 }
 

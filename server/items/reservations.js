@@ -27,8 +27,9 @@ export function reserveItem(rootContext, { actorId, postId, userId }) {
 export function unreserveItem(rootContext, { actorId, postId }) {
   return changeItem(rootContext, { actorId, postId }, async (context, item, actor) => {
     if (item.status === 'open' && actor.isMember) return;
-    if (actorId !== item.authorId && actorId !== item.reservedForId)
+    if (actorId !== item.authorId && actorId !== item.reservedForId) {
       throw new AppError('forbidden');
+    }
     if (item.status !== 'reserved') throw new AppError('wrong_state');
     await itemHooks.releaseParticipant(context, item, actorId);
   });

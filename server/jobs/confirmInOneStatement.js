@@ -43,7 +43,8 @@ export async function confirmInOneStatement(context, { actorId, postId }) {
   const job = Object.assign(toPostView(row), { transactionId });
   publishEvent({ type: 'activity.new', userIds: [job.helperId], id: activityId });
   publishEvent({ type: 'data.changed', userIds: [actorId] });
-  if (isHelperOverdue)
+  if (isHelperOverdue) {
     await runAfterCommit(context, () => settleOverdueJobs(context, job.helperId));
+  }
   return job;
 }

@@ -23,8 +23,9 @@ export async function lockPost(context, { actorId, postId, kind }) {
 /** Updates a locked post and returns the new row. Members are notified when the board changes. */
 export async function updatePost(context, post, changes) {
   const [updatedPost] = await context.db('posts').where({ id: post.id }).update(changes, '*');
-  if (post.isListed || updatedPost.isListed)
+  if (post.isListed || updatedPost.isListed) {
     await publishCommunityChange(context, post.communityId);
+  }
   return updatedPost;
 }
 

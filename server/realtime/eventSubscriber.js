@@ -17,10 +17,13 @@ export async function startEventSubscriber({ databaseUrl, logger, onEvent, onRec
 
   function scheduleReconnect() {
     if (isStopped) return;
-    reconnectTimer = setTimeout(() => connect().then(onReconnect, logError), RECONNECT_DELAY_MS);
+    reconnectTimer = setTimeout(
+      () => connectClient().then(onReconnect, logError),
+      RECONNECT_DELAY_MS,
+    );
   }
 
-  async function connect() {
+  async function connectClient() {
     client = new pg.Client({
       connectionString: databaseUrl,
       application_name: EVENT_CHANNEL,
@@ -36,12 +39,12 @@ export async function startEventSubscriber({ databaseUrl, logger, onEvent, onRec
     await client.query(`listen ${EVENT_CHANNEL}`);
   }
 
-  async function stop() {
+  async function stopSubscriber() {
     isStopped = true;
     clearTimeout(reconnectTimer);
     await client.end();
   }
 
-  await connect();
-  return { stop };
+  await connectClient();
+  return { stop: stopSubscriber };
 }

@@ -78,11 +78,11 @@ export function attachSocketServer(httpServer, context, socketRegistry) {
     }
   });
 
-  function stop() {
+  function stopSocketServer() {
     clearInterval(heartbeatTimer);
     socketServer.close();
     socketRegistry.forceReconnectAll();
   }
 
-  return { stop };
+  return { stop: stopSocketServer };
 }

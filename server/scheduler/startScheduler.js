@@ -23,12 +23,12 @@ export function startScheduler(context) {
     return lastTick;
   }
 
-  function stop() {
+  function stopScheduler() {
     isStopped = true;
     clearTimeout(timer);
     return lastTick;
   }
 
   runDueTasks();
-  return { runDueTasks, stop };
+  return { runDueTasks, stop: stopScheduler };
 }

@@ -12,8 +12,9 @@ async function insertTicket({ db, clock }, { actorId, ...ticket }) {
   await lockExistingUser({ db }, actorId);
   for (const [fieldName, tableName] of Object.entries(TABLES_BY_REPORT_FIELD)) {
     const id = ticket[fieldName];
-    if (id && !(await db(tableName).where({ id }).first('id')))
+    if (id && !(await db(tableName).where({ id }).first('id'))) {
       throw createFieldError(fieldName, 'invalid');
+    }
   }
   const values = { ...ticket, userId: actorId, createdAt: clock.now() };
   const { row } = await insertIdempotently(db, 'supportTickets', values, 'userId');

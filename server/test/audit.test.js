@@ -20,7 +20,7 @@ await other.post(`/posts/${experience.id}/book`);
 const setBalanceSql = (user, balance) =>
   `update accounts set balance = ${balance} where user_id = '${user.id}'`;
 
-const PLANTED_FAULTS = [
+const INJECTED_FAULTS = [
   ['a non-zero sum', 'zero_sum', setBalanceSql(helper, 9)],
   [
     'an account under the floor',
@@ -56,7 +56,7 @@ const PLANTED_FAULTS = [
   ['a lost hold', 'holds', 'update accounts set held = 0'],
   ['a missing wallet entry', 'wallet_entries', 'update accounts set entry_count = entry_count + 1'],
 ];
-for (const [description, checkName, sql] of PLANTED_FAULTS) {
+for (const [description, checkName, sql] of INJECTED_FAULTS) {
   test(`the audit catches ${description}`, async () => {
     const transaction = await backend.db.transaction();
     await transaction.raw(sql);

@@ -53,8 +53,9 @@ test('a burst is delivered and paged in order', async () => {
   const { sender, recipient, conversationId, buildFrame } = await createFixture();
   const bodies = range(30).map(String);
   for (const body of bodies) sender.socket.sendFrame(buildFrame(body));
-  for (const body of bodies)
+  for (const body of bodies) {
     assert.equal((await recipient.socket.takeFrame('message.new')).body, body);
+  }
   const history = await fetchAllPages(
     recipient,
     `/conversations/${conversationId}/messages?limit=7`,

@@ -84,10 +84,10 @@ for (const [method, pathTemplate, approvalRoles, openRoles = approvalRoles] of A
 }
 
 test('the table covers every route of a community', () => {
-  const normalize = (method, path) => `${method} ${path.split('?')[0].replace(/:\w+/g, ':')}`;
-  const coveredRoutes = ACCESS_TABLE.map(([method, path]) => normalize(method, path));
+  const normalizeRoute = (method, path) => `${method} ${path.split('?')[0].replace(/:\w+/g, ':')}`;
+  const coveredRoutes = ACCESS_TABLE.map(([method, path]) => normalizeRoute(method, path));
   const missingRoutes = routes
     .filter(({ path }) => path.startsWith('/communities/'))
-    .filter(({ method, path }) => !coveredRoutes.includes(normalize(method, path)));
+    .filter(({ method, path }) => !coveredRoutes.includes(normalizeRoute(method, path)));
   assert.deepEqual(missingRoutes, []);
 });

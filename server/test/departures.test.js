@@ -10,23 +10,23 @@ import { startTestBackend } from './support/testBackend.js';
 const backend = await startTestBackend();
 
 const DEPARTURES = {
-  leaving: ({ community, leaver }) => leaver.post(`/communities/${community.id}/leave`),
-  removal: ({ community, admin, leaver }) =>
-    admin.post(`/communities/${community.id}/members/${leaver.id}/remove`),
-  deletion: ({ leaver }) => leaver.delete('/me'),
+  leaving: ({ community, departing }) => departing.post(`/communities/${community.id}/leave`),
+  removal: ({ community, admin, departing }) =>
+    admin.post(`/communities/${community.id}/members/${departing.id}/remove`),
+  deletion: ({ departing }) => departing.delete('/me'),
 };
 
 for (const [departureName, depart] of Object.entries(DEPARTURES)) {
   describe(departureName, () => {
-    const createFixture = () => backend.createTimebank(['leaver', 'other']);
+    const createFixture = () => backend.createTimebank(['departing', 'other']);
 
     test("takes the person's posts off the board and refunds their guests once", async () => {
       const fixture = await createFixture();
-      const { community, leaver, other } = fixture;
-      await createJob(community, { author: leaver });
-      await createItem(community, { author: leaver, reservedFor: other });
+      const { community, departing, other } = fixture;
+      await createJob(community, { author: departing });
+      await createItem(community, { author: departing, reservedFor: other });
       const experience = await createExperience(community, {
-        host: leaver,
+        host: departing,
         startsAt: backend.getTimeInHours(2),
       });
       await other.post(`/posts/${experience.id}/book`);
@@ -37,9 +37,9 @@ for (const [departureName, depart] of Object.entries(DEPARTURES)) {
 
     test('does not refund an experience that has started', async () => {
       const fixture = await createFixture();
-      const { community, leaver, other } = fixture;
+      const { community, departing, other } = fixture;
       const experience = await createExperience(community, {
-        host: leaver,
+        host: departing,
         startsAt: backend.getTimeInHours(1),
       });
       await other.post(`/posts/${experience.id}/book`);
@@ -50,17 +50,25 @@ for (const [departureName, depart] of Object.entries(DEPARTURES)) {
 
     test('cancels their assigned jobs', async () => {
       const fixture = await createFixture();
-      const { community, leaver, other } = fixture;
-      const job = await createJob(community, { author: leaver, helper: other, status: 'assigned' });
+      const { community, departing, other } = fixture;
+      const job = await createJob(community, {
+        author: departing,
+        helper: other,
+        status: 'assigned',
+      });
       await depart(fixture);
       await assertPost(other, job, { status: 'cancelled' });
     });
 
     test('reopens what was assigned or reserved to them', async () => {
       const fixture = await createFixture();
-      const { community, leaver, other } = fixture;
-      const job = await createJob(community, { author: other, helper: leaver, status: 'assigned' });
-      const item = await createItem(community, { author: other, reservedFor: leaver });
+      const { community, departing, other } = fixture;
+      const job = await createJob(community, {
+        author: other,
+        helper: departing,
+        status: 'assigned',
+      });
+      const item = await createItem(community, { author: other, reservedFor: departing });
       await depart(fixture);
       await assertPost(other, job, { status: 'open', applicants: [] });
       await assertPost(other, item, { status: 'open' });
@@ -68,7 +76,7 @@ for (const [departureName, depart] of Object.entries(DEPARTURES)) {
 
     test('cancels their bookings under the 24-hour rule', async () => {
       const fixture = await createFixture();
-      const { community, leaver, other: host } = fixture;
+      const { community, departing, other: host } = fixture;
       for (const [hoursToStart, credits] of [
         [25, 1],
         [23, 2],
@@ -78,7 +86,7 @@ for (const [departureName, depart] of Object.entries(DEPARTURES)) {
           credits,
           startsAt: backend.getTimeInHours(hoursToStart),
         });
-        await leaver.post(`/posts/${experience.id}/book`);
+        await departing.post(`/posts/${experience.id}/book`);
       }
       await depart(fixture);
       await assertBalance(host, 2);
@@ -86,10 +94,10 @@ for (const [departureName, depart] of Object.entries(DEPARTURES)) {
 
     test('keeps the work that they finished payable', async () => {
       const fixture = await createFixture();
-      const { community, leaver, other } = fixture;
+      const { community, departing, other } = fixture;
       const job = await createJob(community, {
         author: other,
-        helper: leaver,
+        helper: departing,
         status: 'done_pending',
       });
       await depart(fixture);
@@ -100,44 +108,48 @@ for (const [departureName, depart] of Object.entries(DEPARTURES)) {
 }
 
 test('a removed author can still open and pay a finished job in an approval community', async () => {
-  const fixture = await backend.createTimebank(['leaver'], { joinMode: 'approval' });
-  const { community, admin, leaver } = fixture;
-  const job = await createJob(community, { author: leaver, helper: admin, status: 'done_pending' });
+  const fixture = await backend.createTimebank(['departing'], { joinMode: 'approval' });
+  const { community, admin, departing } = fixture;
+  const job = await createJob(community, {
+    author: departing,
+    helper: admin,
+    status: 'done_pending',
+  });
   await DEPARTURES.removal(fixture);
-  await assertPost(leaver, job, { owedHours: 2 });
-  assert.equal((await leaver.post(`/jobs/${job.id}/confirm`)).status, 'completed');
+  await assertPost(departing, job, { owedHours: 2 });
+  assert.equal((await departing.post(`/jobs/${job.id}/confirm`)).status, 'completed');
 });
 
 test('a removed guest can no longer read the experience in an approval community', async () => {
-  const fixture = await backend.createTimebank(['leaver'], { joinMode: 'approval' });
-  const { community, admin, leaver } = fixture;
+  const fixture = await backend.createTimebank(['departing'], { joinMode: 'approval' });
+  const { community, admin, departing } = fixture;
   const { id } = await createExperience(community, {
     host: admin,
     startsAt: backend.getTimeInHours(48),
   });
-  await leaver.post(`/posts/${id}/book`);
+  await departing.post(`/posts/${id}/book`);
   await DEPARTURES.removal(fixture);
-  assertError(await leaver.request('get', `/posts/${id}`), 'membership_required');
+  assertError(await departing.request('get', `/posts/${id}`), 'membership_required');
 });
 
 test("a removed member's invitation does not return when the job reopens", async () => {
-  const fixture = await backend.createTimebank(['leaver', 'helper']);
-  const { community, admin, leaver, helper } = fixture;
+  const fixture = await backend.createTimebank(['departing', 'helper']);
+  const { community, admin, departing, helper } = fixture;
   const job = await createJob(community, {
     author: admin,
     helper,
-    invitedUserId: leaver.id,
+    invitedUserId: departing.id,
     status: 'assigned',
   });
   await DEPARTURES.removal(fixture);
   await admin.post(`/jobs/${job.id}/release`);
-  assert.deepEqual((await leaver.get('/home')).tasks, []);
+  assert.deepEqual((await departing.get('/home')).tasks, []);
 });
 
 test('posts published during a removal do not stay on the board', async () => {
-  const fixture = await backend.createTimebank(['leaver']);
-  const { community, admin, leaver } = fixture;
-  const publications = range(8).map(() => createJob(community, { author: leaver }));
+  const fixture = await backend.createTimebank(['departing']);
+  const { community, admin, departing } = fixture;
+  const publications = range(8).map(() => createJob(community, { author: departing }));
   await Promise.all([Promise.allSettled(publications), DEPARTURES.removal(fixture)]);
   assert.deepEqual(await listValues(admin, `/posts?communityId=${community.id}`, 'id'), []);
 });

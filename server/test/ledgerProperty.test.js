@@ -50,22 +50,22 @@ async function assertServerMatchesModel({ model, users, community }) {
   );
 }
 
-async function runStep(world, step, outcomes) {
-  const attempt = LEDGER_OPERATIONS[step.name](world, step);
+async function runStep(runState, step, outcomes) {
+  const attempt = LEDGER_OPERATIONS[step.name](runState, step);
   if (!attempt) return;
 
   if (attempt.isAccepted) {
-    await attempt.send();
+    await attempt.sendRequest();
   } else {
     const digestBefore = await getDatabaseDigest(backend);
-    await assert.rejects(attempt.send(), /returned 4\d\d/);
+    await assert.rejects(attempt.sendRequest(), /returned 4\d\d/);
     assert.deepEqual(await getDatabaseDigest(backend), digestBefore);
   }
   outcomes.add(`${step.name} ${attempt.isAccepted ? 'accepted' : 'refused'}`);
-  await assertServerMatchesModel(world);
+  await assertServerMatchesModel(runState);
 
-  world.model.time += 1;
-  world.model.settle();
+  runState.model.time += 1;
+  runState.model.settle();
   await backend.advanceClock(HOUR_MS);
 }
 
@@ -75,8 +75,8 @@ test('the server agrees with the model after each random operation', async () =>
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const timebank = await backend.createTimebank(MEMBER_NAMES);
     const users = MEMBER_NAMES.map((name) => timebank[name]);
-    const world = { ...timebank, backend, users, model: new LedgerModel(users.length) };
-    for (const step of steps) await runStep(world, step, outcomes);
+    const runState = { ...timebank, backend, users, model: new LedgerModel(users.length) };
+    for (const step of steps) await runStep(runState, step, outcomes);
 
     await Promise.all(users.map((user) => user.delete('/me')));
     await assertAuditPasses(backend);

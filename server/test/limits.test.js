@@ -70,7 +70,7 @@ for (const [trustedProxyCount, expectedStatuses] of [
 }
 
 test('the log holds no token or personal text, even for a failed query', async () => {
-  await backend.db.raw(`alter table users add constraint planted check (bio not like 'Fail%')`);
+  await backend.db.raw(`alter table users add constraint injected check (bio not like 'Fail%')`);
   const member = await backend.createMember('Secret name');
   await member.get('/places?q=Secret');
   await openSocket(backend, member);
@@ -79,6 +79,6 @@ test('the log holds no token or personal text, even for a failed query', async (
   });
 
   const log = logLines.join('');
-  assert.match(log, /"constraint":"planted"/);
+  assert.match(log, /"constraint":"injected"/);
   assert.doesNotMatch(log, new RegExp(`secret|${member.token}`, 'i'));
 });

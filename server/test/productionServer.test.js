@@ -31,15 +31,15 @@ async function startProductionServer(testContext, databaseUrl = backend.database
   const exit = once(child, 'exit');
   const logLines = createInterface({ input: child.stdout });
 
-  async function stop() {
+  async function stopServer() {
     child.kill('SIGTERM');
     const [exitCode] = await exit;
     return exitCode;
   }
-  testContext.after(stop);
+  testContext.after(stopServer);
 
   const [firstLine] = await Promise.race([once(logLines, 'line'), exit]);
-  return { url: `http://127.0.0.1:${JSON.parse(firstLine).port}`, logLines, stop };
+  return { url: `http://127.0.0.1:${JSON.parse(firstLine).port}`, logLines, stop: stopServer };
 }
 
 test('each missing setting is named', async () => {
@@ -58,7 +58,7 @@ test('a token from the local provider is refused', async (testContext) => {
 });
 
 test('SIGTERM lets a request in progress finish', async (testContext) => {
-  const { url, logLines, stop } = await startProductionServer(testContext);
+  const { url, logLines, stop: stopServer } = await startProductionServer(testContext);
   const { token } = await backend.createMember();
   const headers = {
     authorization: `Bearer ${token}`,
@@ -68,7 +68,7 @@ test('SIGTERM lets a request in progress finish', async (testContext) => {
   const request = sendHttpRequest(`${url}/me`, { method: 'PATCH', headers });
   await once(request, 'continue');
 
-  const exitCode = stop();
+  const exitCode = stopServer();
   assert.match((await once(logLines, 'line'))[0], /draining/);
   const [response] = await once(request.end('{"bio":"Saved"}'), 'response');
   assert.deepEqual([response.resume().statusCode, await exitCode], [200, 0]);

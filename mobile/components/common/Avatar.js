@@ -17,10 +17,11 @@ function getInitials(name) {
 
 export default function Avatar({ person, size = 40 }) {
   const shape = { width: size, height: size, borderRadius: size / 2 };
-  if (person.photoUrl)
+  if (person.photoUrl) {
     return (
       <Image aria-hidden source={toPhotoSource(person.photoUrl)} style={[shape, styles.photo]} />
     );
+  }
 
   const name = formatName(person);
   const { color, backgroundColor } = tones[AVATAR_TONES[name.length % AVATAR_TONES.length]];

@@ -14,9 +14,9 @@ export default function ConfirmButton({
 }) {
   const { t } = useTranslation();
 
-  function renderContent(close) {
+  function renderContent(closeSheet) {
     function handleSuccess(result) {
-      close();
+      closeSheet();
       onSuccess?.(result);
     }
 
@@ -29,7 +29,7 @@ export default function ConfirmButton({
           mutate={mutate}
           onSuccess={handleSuccess}
         />
-        <Button label={t('common.notNow')} variant="text" onPress={close} />
+        <Button label={t('common.notNow')} variant="text" onPress={closeSheet} />
       </>
     );
   }

@@ -17,8 +17,9 @@ const INITIAL_ROWS_BELOW_HEADER = 4;
 
 function NextPageStatus({ nextPage }) {
   const { t } = useTranslation();
-  if (nextPage.isBusy)
+  if (nextPage.isBusy) {
     return <ActivityIndicator aria-label={t('common.loading')} color={colors.navy} />;
+  }
   return (
     <Button
       label={t(nextPage.hasFailed ? 'query.moreFailed' : 'query.more')}

@@ -40,8 +40,9 @@ export default function QueryPlaceholder({ query: { error, refresh } }) {
       />
     );
   }
-  if (error.status === 403 || error.status === 404)
+  if (error.status === 403 || error.status === 404) {
     return <EmptyState icon="eye-off" tone="neutral" title={translateError(error)} />;
+  }
   return (
     <EmptyState
       icon="alert-circle"

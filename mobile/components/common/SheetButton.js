@@ -13,7 +13,7 @@ export default function SheetButton({
 }) {
   const [isOpen, setIsOpen] = useState(false);
   const isOffline = useIsOffline();
-  const close = () => setIsOpen(false);
+  const closeSheet = () => setIsOpen(false);
 
   return (
     <>
@@ -23,8 +23,8 @@ export default function SheetButton({
         {...buttonProps}
       />
       {isOpen && (
-        <Sheet title={title ?? buttonProps.label} onClose={close}>
-          {renderContent(close)}
+        <Sheet title={title ?? buttonProps.label} onClose={closeSheet}>
+          {renderContent(closeSheet)}
         </Sheet>
       )}
     </>

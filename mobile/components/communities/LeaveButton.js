@@ -29,9 +29,9 @@ export default function LeaveButton({ community }) {
   const [situation, screenName] =
     memberCount > 1 ? ['lastAdmin', 'Members'] : ['onlyMember', 'CommunitySettings'];
 
-  function renderNextStep(close) {
+  function renderNextStep(closeSheet) {
     function openNextStep() {
-      close();
+      closeSheet();
       navigation.navigate(screenName, { communityId });
     }
 

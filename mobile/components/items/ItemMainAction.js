@@ -26,12 +26,13 @@ export default function ItemMainAction({ post: item }) {
   const userId = useCurrentUserId();
   const { status, viewer } = item;
 
-  if (status === 'reserved' && getItemParties(item).receiverId === userId)
+  if (status === 'reserved' && getItemParties(item).receiverId === userId) {
     return (
       <ActionBar>
         <ReceivedButton item={item} />
       </ActionBar>
     );
+  }
   if (status === 'open' && item.authorId === userId) {
     return (
       <ActionBar>

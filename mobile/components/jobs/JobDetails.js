@@ -34,10 +34,12 @@ function ApplicationNotice({ job }) {
   const { applicationState, isInvited } = job.viewer;
   const name = formatName(job.author);
 
-  if (applicationState === 'applied')
+  if (applicationState === 'applied') {
     return <Notice tone="teal" text={t('jobs.appliedNotice', { name })} />;
-  if (applicationState === 'declined' && job.status !== 'cancelled')
+  }
+  if (applicationState === 'declined' && job.status !== 'cancelled') {
     return <Notice tone="neutral" text={t('activity.types.job_declined', { name })} />;
+  }
   return (
     isInvited &&
     !applicationState &&

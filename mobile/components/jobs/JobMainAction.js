@@ -32,9 +32,16 @@ function AcceptWithNoteForm({ job }) {
 function ApplicationButtons({ job }) {
   const { t } = useTranslation();
   const { applicationState, isInvited } = job.viewer;
-  const withdraw = () => sendJobAction(job.id, 'withdraw');
-  if (applicationState === 'applied')
-    return <MutationButton label={t('jobs.withdrawOffer')} variant="secondary" mutate={withdraw} />;
+  const withdrawApplication = () => sendJobAction(job.id, 'withdraw');
+  if (applicationState === 'applied') {
+    return (
+      <MutationButton
+        label={t('jobs.withdrawOffer')}
+        variant="secondary"
+        mutate={withdrawApplication}
+      />
+    );
+  }
 
   return (
     <>
@@ -47,7 +54,11 @@ function ApplicationButtons({ job }) {
         <MutationButton label={t('jobs.accept')} mutate={() => sendJobAction(job.id, 'accept')} />
       </ButtonRow>
       {isInvited && !applicationState && (
-        <MutationButton label={t('jobs.declineInvitation')} variant="text" mutate={withdraw} />
+        <MutationButton
+          label={t('jobs.declineInvitation')}
+          variant="text"
+          mutate={withdrawApplication}
+        />
       )}
     </>
   );
@@ -58,12 +69,13 @@ export default function JobMainAction({ post: job }) {
   const navigation = useNavigation();
   const isAuthor = job.authorId === useCurrentUserId();
 
-  if (job.status === 'open' && !isAuthor)
+  if (job.status === 'open' && !isAuthor) {
     return (
       <ActionBar>
         <ApplicationButtons job={job} />
       </ActionBar>
     );
+  }
   if (!job.helper) return null;
   return (
     <ActionBar>

@@ -7,20 +7,28 @@ import MutationButton from '../common/MutationButton.js';
 /** The actions for a `friendship` of null, `outgoing`, `incoming` or `accepted`. */
 export default function FriendshipButtons({ userId, friendship }) {
   const { t } = useTranslation();
-  const request = () => requestFriendship(userId);
-  const end = () => endFriendship(userId);
+  const sendRequest = () => requestFriendship(userId);
+  const deleteFriendship = () => endFriendship(userId);
 
-  if (friendship === 'accepted')
+  if (friendship === 'accepted') {
     return (
       <ConfirmButton
         label={t('friends.remove')}
         variant="secondary"
         message={t('friends.removeMessage')}
-        mutate={end}
+        mutate={deleteFriendship}
       />
     );
-  if (friendship === 'outgoing')
-    return <MutationButton label={t('friends.cancelRequest')} variant="secondary" mutate={end} />;
+  }
+  if (friendship === 'outgoing') {
+    return (
+      <MutationButton
+        label={t('friends.cancelRequest')}
+        variant="secondary"
+        mutate={deleteFriendship}
+      />
+    );
+  }
   if (friendship === 'incoming') {
     return (
       <ButtonRow>
@@ -29,7 +37,7 @@ export default function FriendshipButtons({ userId, friendship }) {
           variant="secondary"
           mutate={() => declineFriendship(userId)}
         />
-        <MutationButton label={t('friends.accept')} mutate={request} />
+        <MutationButton label={t('friends.accept')} mutate={sendRequest} />
       </ButtonRow>
     );
   }
@@ -38,7 +46,7 @@ export default function FriendshipButtons({ userId, friendship }) {
       label={t('friends.add')}
       icon="person-add-outline"
       variant="secondary"
-      mutate={request}
+      mutate={sendRequest}
     />
   );
 }

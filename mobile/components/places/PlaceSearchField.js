@@ -21,10 +21,12 @@ function PlaceResults({ q, onSelect }) {
     buildPlacesUrl({ q, limit: RESULT_COUNT, language: i18n.language }),
   );
 
-  if (!data && !error)
+  if (!data && !error) {
     return <ActivityIndicator aria-label={t('common.loading')} color={colors.navy} />;
-  if (!data?.items.length)
+  }
+  if (!data?.items.length) {
     return <AppText color={colors.secondary}>{t('common.noResults')}</AppText>;
+  }
   return data.items.map((place) => (
     <ListRow
       key={`${place.name} ${place.lat} ${place.lng}`}

@@ -9,7 +9,7 @@ export default function PositionPicker({ onPlace, onDevicePosition }) {
   const { t } = useTranslation();
   const { status, requestPosition } = useDeviceLocation();
 
-  async function locate() {
+  async function pickDevicePosition() {
     const position = await requestPosition();
     if (position) onDevicePosition(position);
   }
@@ -22,7 +22,7 @@ export default function PositionPicker({ onPlace, onDevicePosition }) {
         icon="locate"
         variant="secondary"
         isBusy={status === 'locating'}
-        onPress={locate}
+        onPress={pickDevicePosition}
       />
       <LocationProblem status={status} />
     </>

@@ -4,7 +4,7 @@ import Pill from '../common/Pill.js';
 
 export default function PostPricePill({ post }) {
   const { t } = useTranslation();
-  if (post.kind === 'job')
+  if (post.kind === 'job') {
     return (
       <Pill
         tone="gold"
@@ -12,6 +12,7 @@ export default function PostPricePill({ post }) {
         label={formatHours(post.paidHours || post.owedHours || post.estHours)}
       />
     );
+  }
   return (
     <Pill
       tone="gold"

@@ -30,7 +30,7 @@ export function LowerHoursButton({ job }) {
     <SheetButton
       label={t('progress.lowerHours')}
       variant="secondary"
-      renderContent={(close) => <ClaimHoursForm job={job} onSuccess={close} />}
+      renderContent={(closeSheet) => <ClaimHoursForm job={job} onSuccess={closeSheet} />}
     />
   );
 }
@@ -41,7 +41,7 @@ export function ConfirmPaymentButton({ job }) {
     <SheetButton
       label={t('progress.confirm')}
       title={t('progress.payName', { name: formatName(job.helper) })}
-      renderContent={(close) => <ConfirmPaymentForm job={job} onClose={close} />}
+      renderContent={(closeSheet) => <ConfirmPaymentForm job={job} onClose={closeSheet} />}
     />
   );
 }
@@ -64,7 +64,7 @@ export function AnswerButton({ job }) {
     <SheetButton
       label={t(hasAnswered ? 'dispute.editAnswer' : 'dispute.answer')}
       variant={hasAnswered ? 'secondary' : 'primary'}
-      renderContent={(close) => <AnswerForm job={job} onSuccess={close} />}
+      renderContent={(closeSheet) => <AnswerForm job={job} onSuccess={closeSheet} />}
     />
   );
 }

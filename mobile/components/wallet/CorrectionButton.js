@@ -45,7 +45,7 @@ function CorrectionForm({ payment, onSuccess }) {
 
 export default function CorrectionButton({ payment }) {
   const { t } = useTranslation();
-  if (payment.fromUserId === useCurrentUserId())
+  if (payment.fromUserId === useCurrentUserId()) {
     return (
       <NeutralAdminNotice
         text={t('correction.needsOtherAdmin')}
@@ -53,11 +53,12 @@ export default function CorrectionButton({ payment }) {
         canPromote
       />
     );
+  }
   return (
     <SheetButton
       label={t('correction.button')}
       variant="caution"
-      renderContent={(close) => <CorrectionForm payment={payment} onSuccess={close} />}
+      renderContent={(closeSheet) => <CorrectionForm payment={payment} onSuccess={closeSheet} />}
     />
   );
 }

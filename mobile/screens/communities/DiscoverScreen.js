@@ -22,7 +22,8 @@ import { useQuery } from '../../hooks/useQuery.js';
 
 export default function DiscoverScreen({ navigation }) {
   const { t } = useTranslation();
-  const { center, publicCenter, locationStatus, chooseCenter, locate } = useDiscoverCenter();
+  const { center, publicCenter, locationStatus, chooseCenter, centerOnDevice } =
+    useDiscoverCenter();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_SEARCH_RADIUS_KM);
   const place = useNearestPlace(center);
   const query = useQuery(
@@ -64,7 +65,7 @@ export default function DiscoverScreen({ navigation }) {
         label={t('places.useMyLocation')}
         icon="locate"
         isBusy={locationStatus === 'locating'}
-        onPress={locate}
+        onPress={centerOnDevice}
       />
     </EmptyState>
   );
@@ -77,7 +78,9 @@ export default function DiscoverScreen({ navigation }) {
 
   const actions = (
     <>
-      {center && <IconButton icon="locate" label={t('places.useMyLocation')} onPress={locate} />}
+      {center && (
+        <IconButton icon="locate" label={t('places.useMyLocation')} onPress={centerOnDevice} />
+      )}
       <IconButton icon="add" label={t('community.start')} onPress={startCommunity} />
     </>
   );

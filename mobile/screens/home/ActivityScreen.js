@@ -15,11 +15,12 @@ export default function ActivityScreen() {
 
   useEffect(() => {
     // After a failure the activities stay unseen, and the next visit tries again.
-    if (newestUnseenId)
+    if (newestUnseenId) {
       markActivitiesSeen(newestUnseenId).then(
         () => refreshQuery(ACTIVITY_URL),
         () => {},
       );
+    }
   }, [newestUnseenId]);
 
   return (

@@ -40,12 +40,13 @@ export default function PostDetailScreen({ route }) {
   const query = useRecordQuery(buildPostUrl(postId), postId);
   const { data: post, summary } = query;
   const title = summary ? t(`post.kinds.${summary.kind}`) : t('post.title');
-  if (!post)
+  if (!post) {
     return (
       <PlaceholderScreen title={title} query={query}>
         {summary && <PostOverview post={summary} />}
       </PlaceholderScreen>
     );
+  }
 
   const { Details, MainAction } = PARTS_BY_KIND[post.kind];
   const mustJoin = !post.viewer.isMember && post.status === 'open';

@@ -1,7 +1,7 @@
 import { BIO_LIMITS, DISPLAY_NAME_LIMITS, profileUpdateSchema } from '@manita/rules/profile.js';
 import { pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { updateOwnProfile } from '../../api/accountApi.js';
+import { OWN_PROFILE_URL, updateOwnProfile } from '../../api/accountApi.js';
 import Button from '../../components/common/Button.js';
 import Card from '../../components/common/Card.js';
 import FormScreen from '../../components/forms/FormScreen.js';
@@ -10,10 +10,17 @@ import TextField from '../../components/forms/TextField.js';
 import HomeLocationField from '../../components/profile/HomeLocationField.js';
 import ProfilePhotoField from '../../components/profile/ProfilePhotoField.js';
 import { useAppForm } from '../../hooks/useAppForm.js';
+import { setQueryData } from '../../services/queries.js';
 import { signOut } from '../../services/session.js';
 import { setCurrentUser, useCurrentUser } from '../../stores/sessionStore.js';
 
 const EDITABLE_FIELDS = ['displayName', 'bio', 'skills', 'photoUrl', 'homeLat', 'homeLng'];
+
+async function saveProfile(values) {
+  const profile = await updateOwnProfile(values);
+  setQueryData(OWN_PROFILE_URL, profile);
+  setCurrentUser(profile);
+}
 
 /** Profile Setup after the first sign-in, and Profile Edit afterwards. */
 export default function ProfileEditScreen({ navigation, route }) {
@@ -25,7 +32,7 @@ export default function ProfileEditScreen({ navigation, route }) {
     schema: profileUpdateSchema,
     defaultValues: pick(user, EDITABLE_FIELDS),
     draftKey: 'profile',
-    save: (values) => updateOwnProfile(values).then(setCurrentUser),
+    save: saveProfile,
     onSuccess: isSetup ? undefined : () => navigation.goBack(),
   });
 

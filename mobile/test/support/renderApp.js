@@ -51,7 +51,7 @@ export async function renderApp(backend, member) {
   await screen.findByText('Your balance', { includeHiddenElements: true });
 }
 
-export async function tap(...names) {
+export async function pressText(...names) {
   for (const name of names) {
     const [control] = await screen.findAllByText(name);
     await act(async () => fireEvent.press(control));

@@ -90,8 +90,9 @@ export class LedgerModel {
   unbook(experience, guest) {
     const payment = experience.paymentsByGuest.get(guest);
     if (!payment || this.time >= experience.startTime) return false;
-    if (experience.startTime - this.time > REFUND_NOTICE_HOURS)
+    if (experience.startTime - this.time > REFUND_NOTICE_HOURS) {
       this.reverse(payment, payment.hours);
+    }
     experience.paymentsByGuest.delete(guest);
     return true;
   }

@@ -28,12 +28,12 @@ async function addPost({ model }, step, creation, fields) {
 }
 
 /**
- * Each operation takes the world and a random step. It returns nothing when it does not apply, or
- * `{ isAccepted, send }`: the model's verdict, and the function that tries the same on the server.
+ * Each operation takes the run state and a random step. It returns nothing when it does not apply, or
+ * `{ isAccepted, sendRequest }`: the model's verdict, and the function that tries the same on the server.
  */
 export const LEDGER_OPERATIONS = {
-  finishJob(world, step) {
-    const { model, users, community } = world;
+  finishJob(runState, step) {
+    const { model, users, community } = runState;
     const options = {
       author: users[step.actor],
       helper: users[step.partner],
@@ -43,35 +43,37 @@ export const LEDGER_OPERATIONS = {
     const times = { doneTime: model.time, dueTime: model.time + AUTO_CONFIRM_HOURS };
     return {
       isAccepted: !model.isOverdue(step.actor),
-      send: () => addPost(world, step, createJob(community, options), times),
+      sendRequest: () => addPost(runState, step, createJob(community, options), times),
     };
   },
 
-  confirm(world, step) {
-    const job = pickPost(world, step, 'job', 'done_pending');
+  confirm(runState, step) {
+    const job = pickPost(runState, step, 'job', 'done_pending');
     return (
       job && {
-        isAccepted: world.model.confirm(job),
-        send: () => world.users[job.author].post(`/jobs/${job.id}/confirm`),
+        isAccepted: runState.model.confirm(job),
+        sendRequest: () => runState.users[job.author].post(`/jobs/${job.id}/confirm`),
       }
     );
   },
 
-  dispute(world, step) {
-    const job = pickPost(world, step, 'job', 'done_pending');
-    const send = () => world.users[job.author].post(`/jobs/${job.id}/dispute`, { reason: 'No' });
-    return job && { isAccepted: world.model.dispute(job), send };
+  dispute(runState, step) {
+    const job = pickPost(runState, step, 'job', 'done_pending');
+    const sendRequest = () =>
+      runState.users[job.author].post(`/jobs/${job.id}/dispute`, { reason: 'No' });
+    return job && { isAccepted: runState.model.dispute(job), sendRequest };
   },
 
-  resolve(world, step) {
-    const job = pickPost(world, step, 'job', 'disputed');
+  resolve(runState, step) {
+    const job = pickPost(runState, step, 'job', 'disputed');
     const hours = Math.floor(step.hours);
-    const send = () => world.admin.post(`/jobs/${job.id}/resolve`, { hours, note: 'Ruling' });
-    return job && { isAccepted: world.model.resolve(job, hours), send };
+    const sendRequest = () =>
+      runState.admin.post(`/jobs/${job.id}/resolve`, { hours, note: 'Ruling' });
+    return job && { isAccepted: runState.model.resolve(job, hours), sendRequest };
   },
 
-  hostExperience(world, step) {
-    const { model, users, community, backend } = world;
+  hostExperience(runState, step) {
+    const { model, users, community, backend } = runState;
     const hoursToStart = pickItem([12, 30, 200], step);
     const options = {
       host: users[step.actor],
@@ -82,44 +84,48 @@ export const LEDGER_OPERATIONS = {
     const fields = { startTime, endTime: startTime + 2, paymentsByGuest: new Map() };
     return {
       isAccepted: true,
-      send: () => addPost(world, step, createExperience(community, options), fields),
+      sendRequest: () => addPost(runState, step, createExperience(community, options), fields),
     };
   },
 
-  book(world, step) {
-    const experience = pickPost(world, step, 'experience', 'open');
-    const send = () => world.users[step.actor].post(`/posts/${experience.id}/book`);
-    return experience && { isAccepted: world.model.book(experience, step.actor), send };
+  book(runState, step) {
+    const experience = pickPost(runState, step, 'experience', 'open');
+    const sendRequest = () => runState.users[step.actor].post(`/posts/${experience.id}/book`);
+    return experience && { isAccepted: runState.model.book(experience, step.actor), sendRequest };
   },
 
-  unbook(world, step) {
-    const experience = pickPost(world, step, 'experience', 'open');
+  unbook(runState, step) {
+    const experience = pickPost(runState, step, 'experience', 'open');
     if (!experience?.paymentsByGuest.size) return null;
     const guest = pickItem([...experience.paymentsByGuest.keys()], step);
-    const send = () => world.users[guest].post(`/posts/${experience.id}/unbook`);
-    return { isAccepted: world.model.unbook(experience, guest), send };
+    const sendRequest = () => runState.users[guest].post(`/posts/${experience.id}/unbook`);
+    return { isAccepted: runState.model.unbook(experience, guest), sendRequest };
   },
 
-  cancelExperience(world, step) {
-    const experience = pickPost(world, step, 'experience', 'open');
-    const send = () => world.users[experience.author].post(`/posts/${experience.id}/cancel`);
-    return experience && { isAccepted: world.model.cancelExperience(experience), send };
+  cancelExperience(runState, step) {
+    const experience = pickPost(runState, step, 'experience', 'open');
+    const sendRequest = () =>
+      runState.users[experience.author].post(`/posts/${experience.id}/cancel`);
+    return experience && { isAccepted: runState.model.cancelExperience(experience), sendRequest };
   },
 
-  reserveItem(world, step) {
-    const { users, community } = world;
+  reserveItem(runState, step) {
+    const { users, community } = runState;
     const options = {
       author: users[step.actor],
       reservedFor: users[step.partner],
       credits: step.hours,
     };
-    return { isAccepted: true, send: () => addPost(world, step, createItem(community, options)) };
+    return {
+      isAccepted: true,
+      sendRequest: () => addPost(runState, step, createItem(community, options)),
+    };
   },
 
-  receive(world, step) {
-    const item = pickPost(world, step, 'item', 'reserved');
-    const send = () => world.users[item.partner].post(`/posts/${item.id}/received`);
-    return item && { isAccepted: world.model.receive(item), send };
+  receive(runState, step) {
+    const item = pickPost(runState, step, 'item', 'reserved');
+    const sendRequest = () => runState.users[item.partner].post(`/posts/${item.id}/received`);
+    return item && { isAccepted: runState.model.receive(item), sendRequest };
   },
 
   correct({ model, admin }, step) {
@@ -127,25 +133,25 @@ export const LEDGER_OPERATIONS = {
       model.payments.filter(({ post }) => post.kind !== 'experience'),
       step,
     );
-    async function send() {
+    async function sendRequest() {
       const { transactionId } = await admin.get(`/posts/${payment.post.id}`);
       const correction = { id: randomUUID(), hours: step.hours, reason: 'Correction' };
       await admin.post(`/transactions/${transactionId}/reverse`, correction);
     }
-    return payment && { isAccepted: model.reverse(payment, step.hours), send };
+    return payment && { isAccepted: model.reverse(payment, step.hours), sendRequest };
   },
 
   leaveAndRejoin({ model, users, community }, step) {
-    async function send() {
+    async function sendRequest() {
       await users[step.actor].post(`/communities/${community.id}/leave`);
       await users[step.actor].post(`/communities/${community.id}/join`);
     }
-    return { isAccepted: model.leave(step.actor), send };
+    return { isAccepted: model.leave(step.actor), sendRequest };
   },
 
   advanceTime({ model, backend }, step) {
     const hours = pickItem([10, 90, 168], step);
     model.time += hours;
-    return { isAccepted: true, send: () => backend.advanceClock(hours * HOUR_MS) };
+    return { isAccepted: true, sendRequest: () => backend.advanceClock(hours * HOUR_MS) };
   },
 };

@@ -4,39 +4,39 @@ const SETTINGS_SCREENS = {
   about: 'about.title',
 };
 
-export const PERSONAL_SCENES = [
+export const PERSONAL_FLOWS = [
   {
     name: 'chat and friends',
-    async play({ phone, t, story, capture }) {
+    async runFlow({ phone, t, content, captureScreen }) {
       await phone.openTab(t('tabs.Chats'));
-      await capture('chats');
+      await captureScreen('chats');
       await phone.tapRow(t('friends.title'));
-      await capture('friends');
+      await captureScreen('friends');
       await phone.tap(t('common.back'));
-      await phone.tapRow(story.chat.at(-1));
-      await capture('conversation');
+      await phone.tapRow(content.chat.at(-1));
+      await captureScreen('conversation');
       await phone.tap(t('chat.viewProfile'));
-      await capture('member-profile');
+      await captureScreen('member-profile');
     },
   },
   {
     name: 'settings',
-    async play({ phone, t, capture }) {
+    async runFlow({ phone, t, captureScreen }) {
       await phone.tapRow(t('activity.title'));
-      await capture('activity');
+      await captureScreen('activity');
       await phone.tap(t('common.back'), t('settings.title'));
-      await capture('settings');
+      await captureScreen('settings');
       for (const [screenName, rowKey] of Object.entries(SETTINGS_SCREENS)) {
         await phone.tapRow(t(rowKey));
-        await capture(screenName);
+        await captureScreen(screenName);
         await phone.tap(t('common.back'));
       }
       await phone.tap(t('settings.deleteAccount'));
-      await capture('sheet-delete-account');
+      await captureScreen('sheet-delete-account');
       await phone.tap(t('common.close'), t('support.title'));
-      await capture('support');
+      await captureScreen('support');
       await phone.tap(t('support.newTicket'));
-      await capture('new-ticket');
+      await captureScreen('new-ticket');
     },
   },
 ];

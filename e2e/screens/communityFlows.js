@@ -11,68 +11,68 @@ function openOwnCommunity({ phone, t }) {
   return phone.tapRow(t('community.memberCount', { count: 5 }));
 }
 
-export const COMMUNITY_SCENES = [
+export const COMMUNITY_FLOWS = [
   {
     name: 'finding and starting a timebank',
     role: 'newcomer',
-    async play({ phone, t, story, capture }) {
-      await capture('home-pending');
-      await phone.tapRow(story.community.name);
-      await capture('community-pending');
+    async runFlow({ phone, t, content, captureScreen }) {
+      await captureScreen('home-pending');
+      await phone.tapRow(content.community.name);
+      await captureScreen('community-pending');
       await phone.tap(t('common.back'));
       await phone.openTab(t('tabs.Discover'));
-      await capture('discover');
+      await captureScreen('discover');
       await phone.fill({ [t('places.search')]: 'cordoba' });
       await phone.expectText('Córdoba');
-      await capture('place-search');
+      await captureScreen('place-search');
       await phone.tap(t('community.start'));
-      await capture('create-community');
+      await captureScreen('create-community');
     },
   },
   {
     name: 'the board',
-    async play({ phone, t, story, capture }) {
+    async runFlow({ phone, t, content, captureScreen }) {
       await openOwnCommunity({ phone, t });
-      await capture('community');
+      await captureScreen('community');
       await phone.tap(t('invite.button'));
-      await capture('invite');
+      await captureScreen('invite');
       await phone.tap(t('common.back'));
       await phone.openTab(t('board.tabs.experience'));
-      await phone.tapRow(story.experience.title);
-      await capture('experience');
+      await phone.tapRow(content.experience.title);
+      await captureScreen('experience');
       await phone.tap(t('experience.guestList'));
-      await capture('guests');
+      await captureScreen('guests');
       await phone.tap(t('common.back'), t('common.back'));
       await phone.openTab(t('board.tabs.item'));
-      await phone.tapRow(story.item.title);
-      await capture('item');
+      await phone.tapRow(content.item.title);
+      await captureScreen('item');
       await phone.tap(t('photos.position', { number: 1, count: 1 }));
-      await capture('photo-viewer');
+      await captureScreen('photo-viewer');
     },
   },
   {
     name: 'reserving an item',
     role: 'coAdmin',
-    async play({ phone, t, story, capture }) {
+    async runFlow({ phone, t, content, captureScreen }) {
       await openOwnCommunity({ phone, t });
       await phone.tap(t('leave.button'));
-      await capture('sheet-leave');
+      await captureScreen('sheet-leave');
       await phone.tap(t('common.close'));
       await phone.openTab(t('board.tabs.item'));
-      await phone.tapRow(story.item.title);
+      await phone.tapRow(content.item.title);
       await phone.tap(t('item.reserve'));
-      await capture('reserve-item');
+      await captureScreen('reserve-item');
     },
   },
   {
     name: 'running a timebank',
-    async play({ phone, t, capture }) {
+    async runFlow({ phone, t, captureScreen }) {
       await openOwnCommunity({ phone, t });
       await phone.tapRow(t('admin.title'));
-      await capture('community-settings');
+      await captureScreen('community-settings');
       for (const [screenName, rowKey] of Object.entries(ADMIN_SCREENS)) {
         await phone.tapRow(t(rowKey));
-        await capture(screenName);
+        await captureScreen(screenName);
         await phone.tap(t('common.back'));
       }
     },
