@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { refreshQuery, subscribeToQuery } from '../services/queries.js';
 import { findCachedListItem, useCacheStore } from '../stores/cacheStore.js';

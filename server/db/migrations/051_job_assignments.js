@@ -8,8 +8,8 @@ export function up(db) {
       applied_at timestamptz(3) not null,
       primary key (post_id, helper_id)
     );
-    create index on job_assignments (helper_id, applied_at, post_id);
-    create index on job_assignments (helper_id) where state = 'applied';
+    -- Not partial: the planner would scan all of a small partial index to count one job's applicants.
+    create index on job_assignments (helper_id, state) include (post_id);
   `);
 }
 
