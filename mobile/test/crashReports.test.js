@@ -20,6 +20,9 @@ async function reportCrash() {
   await Sentry.flush();
 }
 
+// `Sentry.flush` polls.
+jest.useFakeTimers({ advanceTimers: true });
+
 afterEach(() => Sentry.close());
 
 test('without a DSN, the SDK is not started', () => {

@@ -6,7 +6,7 @@ let sockets;
 let stopRealtime;
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.clearAllTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);
   sockets = [];
   platform.apiUrl = '';
@@ -25,10 +25,7 @@ beforeEach(() => {
   stopRealtime = startRealtime('token');
 });
 
-afterEach(() => {
-  stopRealtime();
-  jest.useRealTimers();
-});
+afterEach(() => stopRealtime());
 
 const listSentText = (socket) => socket.sentFrames.flatMap((frame) => frame.body ?? []);
 

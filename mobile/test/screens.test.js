@@ -11,8 +11,6 @@ import {
   typeInto,
 } from './support/renderApp.js';
 
-jest.useFakeTimers();
-
 const backend = createTestBackend();
 
 async function openChat(transport = backend) {
