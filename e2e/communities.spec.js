@@ -76,6 +76,14 @@ test('a cluster zooms in, and a pin previews its community as plain text', async
   await expect(phone.page.getByRole('dialog')).toContainText(htmlName);
 });
 
+test('Discover explains why before it asks for location', async ({ backend, openPhone }) => {
+  const phone = await openPhone(await backend.createMember('Fay', { homeLat: 10, homeLng: 10 }));
+  await phone.tap('Discover');
+  await phone.expectText('Be the first – start a timebank');
+  await phone.tap('Use my location');
+  await expect(phone.page.getByRole('dialog')).toContainText('only used to find timebanks');
+});
+
 test('"Search this area" searches where the map was dragged', async ({ backend, openPhone }) => {
   await backend.createTimebank([], {
     name: 'Eastern Hours',

@@ -32,6 +32,7 @@ export function useDiscoverCenter() {
     publicCenter: chosenCenter ?? toPublicPosition(center),
     // Someone who has said no to location is not reminded of it while there is another centre.
     locationStatus: hasRequestedLocation || !center ? location.status : undefined,
+    needsPermission: location.status === 'undetermined',
     chooseCenter,
     centerOnDevice,
   };

@@ -14,6 +14,7 @@ import SectionHeading from '../../components/common/SectionHeading.js';
 import SegmentedControl from '../../components/common/SegmentedControl.js';
 import CommunityCard from '../../components/communities/CommunityCard.js';
 import CommunityMap from '../../components/map/CommunityMap.js';
+import LocateButton from '../../components/places/LocateButton.js';
 import LocationProblem from '../../components/places/LocationProblem.js';
 import PlaceSearchField from '../../components/places/PlaceSearchField.js';
 import { useDiscoverCenter } from '../../hooks/useDiscoverCenter.js';
@@ -22,7 +23,7 @@ import { useQuery } from '../../hooks/useQuery.js';
 
 export default function DiscoverScreen({ navigation }) {
   const { t } = useTranslation();
-  const { center, publicCenter, locationStatus, chooseCenter, centerOnDevice } =
+  const { center, publicCenter, locationStatus, needsPermission, chooseCenter, centerOnDevice } =
     useDiscoverCenter();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_SEARCH_RADIUS_KM);
   const place = useNearestPlace(center);
@@ -78,9 +79,7 @@ export default function DiscoverScreen({ navigation }) {
 
   const actions = (
     <>
-      {center && (
-        <IconButton icon="locate" label={t('places.useMyLocation')} onPress={centerOnDevice} />
-      )}
+      {center && <LocateButton needsPermission={needsPermission} onPress={centerOnDevice} />}
       <IconButton icon="add" label={t('community.start')} onPress={startCommunity} />
     </>
   );
