@@ -1,16 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { toFieldError } from '@manita/rules/validation.js';
 import { isEqual, pick, pickBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { saveDraft } from '../services/saveDraft.js';
 import { deleteDraft, getDraft, updateDraft } from '../stores/draftStore.js';
-import { translateFieldError } from '../utils/errorMessages.js';
+import { translateFieldError, translateIssue } from '../utils/errorMessages.js';
 import { useMutation } from './useMutation.js';
-
-function translateIssue(issue) {
-  return translateFieldError(toFieldError(issue));
-}
 
 /**
  * A form that validates with a schema from rules/ and saves through `useMutation`, whose interface

@@ -4,9 +4,9 @@ export function getJobRole(job, userId) {
   return userId === job.helperId ? 'helper' : 'admin';
 }
 
-/** Returns the job's status, with `overdue` split from `done_pending`. */
-export function getJobStage(job) {
-  return job.isOverdue ? 'overdue' : job.status;
+/** Returns a post's status, with `overdue` split from `done_pending`. */
+export function getPostStage(post) {
+  return post.isOverdue ? 'overdue' : post.status;
 }
 
 function listDisputeSteps({ dispute, ruling, author, helper, status }) {

@@ -1,12 +1,11 @@
 import { messageSchema } from '@manita/rules/messages.js';
-import { toFieldError } from '@manita/rules/validation.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { deleteDraft, getDraft, updateDraft, useDraftStore } from '../../stores/draftStore.js';
 import { enqueueMessage } from '../../stores/outboxStore.js';
 import { layout } from '../../styles/layout.js';
 import { colors, spacing } from '../../styles/theme.js';
-import { translateFieldError } from '../../utils/errorMessages.js';
+import { translateIssue } from '../../utils/errorMessages.js';
 import IconButton from '../common/IconButton.js';
 import Field from '../forms/Field.js';
 import TextBox from '../forms/TextBox.js';
@@ -25,11 +24,7 @@ export default function MessageComposer({ conversationId }) {
   }
 
   return (
-    <Field
-      error={
-        error && text.trim() !== '' ? translateFieldError(toFieldError(error.issues[0])) : undefined
-      }
-    >
+    <Field error={error && text.trim() !== '' ? translateIssue(error.issues[0]) : undefined}>
       <View style={styles.row}>
         <View style={layout.fill}>
           <TextBox

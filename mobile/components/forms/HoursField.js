@@ -1,8 +1,7 @@
 import { createHoursSchema, parseHours } from '@manita/rules/hours.js';
-import { toFieldError } from '@manita/rules/validation.js';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { translateFieldError } from '../../utils/errorMessages.js';
+import { translateIssue } from '../../utils/errorMessages.js';
 import { formatDuration, joinDetails } from '../../utils/format.js';
 import NumberField from './NumberField.js';
 
@@ -15,9 +14,7 @@ export default function HoursField({ presetHours, hint, ...fieldProps }) {
   function describeValue(value) {
     if (value === null) return hint;
     const { error } = hoursSchema.safeParse(value);
-    return error
-      ? translateFieldError(toFieldError(error.issues[0]))
-      : joinDetails(formatDuration(value), hint);
+    return error ? translateIssue(error.issues[0]) : joinDetails(formatDuration(value), hint);
   }
 
   return (

@@ -16,7 +16,7 @@ import ProgressNotices from '../../components/progress/ProgressNotices.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useCurrentUserId } from '../../stores/sessionStore.js';
 import { formatDate, formatName } from '../../utils/format.js';
-import { getJobRole, getJobStage } from '../../utils/jobProgress.js';
+import { getJobRole, getPostStage } from '../../utils/jobProgress.js';
 import PostDetailScreen from '../posts/PostDetailScreen.js';
 
 export default function JobProgressScreen({ navigation, route }) {
@@ -30,7 +30,7 @@ export default function JobProgressScreen({ navigation, route }) {
   if (!job.helper) return <PostDetailScreen route={route} />;
 
   const role = getJobRole(job, userId);
-  const stage = getJobStage(job);
+  const stage = getPostStage(job);
   const { Main, others = [] } = PROGRESS_ACTIONS[stage][role] ?? {};
   const textOptions = {
     context: role,
